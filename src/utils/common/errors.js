@@ -1,0 +1,8 @@
+/** An error whose message is written for the teacher and may be shown as it is. */
+export class PlainError extends Error {
+    name = 'PlainError';
+}
+
+export const NEEDS_CONNECTION = 'Needs a connection';
+
+export const messageOf = (error, fallback) => (error instanceof PlainError ? error.message : fallback);

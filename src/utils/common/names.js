@@ -1,0 +1,20 @@
+import { compareText } from './text';
+
+const firstLetter = (name) => Array.from(name)[0] ?? '';
+
+// "de la Cruz" is filed under C.
+const surnameLetter = (lastName) =>
+    firstLetter(lastName.split(' ').find((word) => word !== word.toLowerCase()) ?? lastName).toUpperCase();
+
+export const fullName = ({ firstName, lastName }) => `${firstName} ${lastName}`;
+
+export const shortName = ({ firstName, lastName }) => `${firstName} ${surnameLetter(lastName)}.`;
+
+export const initialsOf = ({ firstName, lastName }) =>
+    firstLetter(firstName).toUpperCase() + surnameLetter(lastName);
+
+/** `order` is 'firstName' or 'lastName'. */
+export function sortByName(students, order = 'firstName') {
+    const other = order === 'firstName' ? 'lastName' : 'firstName';
+    return [...students].sort((a, b) => compareText(a[order], b[order]) || compareText(a[other], b[other]));
+}
