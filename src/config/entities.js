@@ -14,6 +14,7 @@ import {
     text,
     time,
 } from './fieldTypes';
+import { byDay, byMonth, dateInId, inAccount, inCourse, oneEach, spread } from './filing';
 import { LIMITS } from './limits';
 
 const name = text(LIMITS.name, 1);
@@ -43,13 +44,20 @@ const slide = shape({
 
 /**
  * Every kind of record, keyed by its collection. The store, the files, sync and cascades all read this
- * table. `parents` maps a field to the entity whose deletion takes this record with it.
+ * table.
+ *
+ * - `parents`: fields that name a record whose deletion takes this one with it.
+ * - `links`: fields that name a record which this one outlives.
+ * - `idOf`: for "one per" records, so that two offline devices write the same one. Other ids are random.
  */
 export const ENTITIES = {
     profile: {
+        idOf: () => 'me',
+        file: inAccount('profile'),
         fields: { authId: text(128, 1), displayName: name, createdAt: instant },
     },
     courses: {
+        file: inAccount('courses', spread(2)),
         fields: {
             teacherId: text(128, 1),
             name,
@@ -68,10 +76,12 @@ export const ENTITIES = {
         },
     },
     daysOff: {
+        file: inAccount('daysOff', spread(4)),
         parents: { courseId: 'courses' },
         fields: { from: date, to: date, label: text(LIMITS.name), courseId: optional(id) },
     },
     students: {
+        file: inCourse('students', spread(2)),
         parents: { courseId: 'courses' },
         fields: {
             courseId: id,
@@ -85,6 +95,8 @@ export const ENTITIES = {
         },
     },
     attendanceSessions: {
+        idOf: (session) => `${session.courseId}_${session.date}`,
+        file: inCourse('attendance', byMonth),
         parents: { courseId: 'courses' },
         fields: {
             courseId: id,
@@ -94,6 +106,8 @@ export const ENTITIES = {
         },
     },
     attendanceMarks: {
+        idOf: (mark) => `${mark.studentId}_${dateInId(mark.sessionId)}`,
+        file: inCourse('attendance', byMonth),
         parents: { courseId: 'courses', studentId: 'students' },
         fields: {
             courseId: id,
@@ -106,6 +120,7 @@ export const ENTITIES = {
         },
     },
     lessonPlans: {
+        file: inCourse('plans', spread(32)),
         parents: { courseId: 'courses' },
         fields: {
             courseId: optional(id),
@@ -130,26 +145,34 @@ export const ENTITIES = {
         },
     },
     scales: {
+        idOf: (scale) => scale.courseId,
+        file: inCourse('evaluation'),
         parents: { courseId: 'courses' },
         fields: { courseId: id, min: score, max: score, passMark: score },
     },
     periods: {
+        file: inCourse('evaluation'),
         parents: { courseId: 'courses' },
         fields: { courseId: id, name, startDate: date, endDate: date },
     },
     categories: {
+        file: inCourse('evaluation'),
         parents: { courseId: 'courses', periodId: 'periods' },
         fields: { courseId: id, periodId: id, name, weightPct: decimal(0, 100) },
     },
     assessments: {
+        file: inCourse('evaluation'),
         parents: { courseId: 'courses', categoryId: 'categories' },
         fields: { courseId: id, categoryId: id, name, date },
     },
     grades: {
+        idOf: (grade) => `${grade.assessmentId}_${grade.studentId}`,
+        file: inCourse('grades', spread(32)),
         parents: { courseId: 'courses', assessmentId: 'assessments', studentId: 'students' },
         fields: { courseId: id, assessmentId: id, studentId: id, score: optional(score) },
     },
     observations: {
+        file: inCourse('observations', spread(16)),
         parents: { courseId: 'courses', studentId: 'students' },
         fields: {
             courseId: id,
@@ -160,6 +183,8 @@ export const ENTITIES = {
         },
     },
     dailyLogs: {
+        idOf: (log) => `${log.studentId}_${log.date}`,
+        file: inCourse('logs', byDay),
         parents: { courseId: 'courses', studentId: 'students' },
         fields: {
             courseId: id,
@@ -175,6 +200,8 @@ export const ENTITIES = {
         },
     },
     materials: {
+        links: { lessonPlanId: 'lessonPlans' },
+        file: inAccount('materials', oneEach),
         fields: {
             lessonPlanId: optional(id),
             type: oneOf(MATERIAL_TYPES),
@@ -186,6 +213,10 @@ export const ENTITIES = {
         },
     },
     tasks: {
+        links: { courseId: 'courses' },
+        file: inAccount('tasks', spread(16)),
         fields: { title, dueAt: optional(dateAndTime), courseId: optional(id), done: flag },
     },
 };
+
+export const ENTITY_NAMES = Object.keys(ENTITIES);

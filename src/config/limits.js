@@ -1,20 +1,15 @@
+import { SHARED_LIMITS } from '../../functions/shared/limits';
+
+const MEGABYTE = 1024 * 1024;
+
 /** Sizes past which input is refused. Text limits count UTF-16 units, as `String.length` does. */
 export const LIMITS = {
-    name: 80,
+    ...SHARED_LIMITS,
     label: 40,
-    title: 200,
-    line: 500,
-    note: 2000,
-    worksheet: 20000,
     studentsPerCourse: 1000,
     slotsPerCourse: 120,
-    classListBytes: 2 * 1024 * 1024,
-    namesPerPhoto: 60,
-    planItems: 30,
-    lessonMinutesMin: 5,
-    lessonMinutesMax: 480,
-    slides: 40,
-    bulletsPerSlide: 12,
+    classListBytes: 2 * MEGABYTE,
+    unzippedBytes: 10 * MEGABYTE,
     recordingSeconds: 30,
     score: 100000,
     bathroomVisits: 30,
