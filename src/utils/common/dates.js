@@ -47,6 +47,8 @@ export const weekStartOf = (date, firstWeekday) =>
 export const weekdaysFrom = (firstWeekday) =>
     Array.from({ length: 7 }, (_, index) => ((firstWeekday + index - 1) % 7) + 1);
 
+export const dayOfMonth = (date) => Number(date.slice(8));
+
 export const monthOf = (date) => date.slice(0, 7);
 
 export const shiftMonth = (month, months) => monthOf(dateOf(addMonths(toLocalDate(`${month}-01`), months)));

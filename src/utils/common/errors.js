@@ -5,4 +5,5 @@ export class PlainError extends Error {
 
 export const NEEDS_CONNECTION = 'Needs a connection';
 
-export const messageOf = (error, fallback) => (error instanceof PlainError ? error.message : fallback);
+export const messageOf = (error) =>
+    error instanceof PlainError ? error.message : 'That didn’t work. Try again.';

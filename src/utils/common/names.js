@@ -1,3 +1,4 @@
+import { groupBy } from './lists';
 import { compareText } from './text';
 
 const firstLetter = (name) => Array.from(name)[0] ?? '';
@@ -9,6 +10,10 @@ const surnameLetter = (lastName) =>
 export const fullName = ({ firstName, lastName }) => `${firstName} ${lastName}`;
 
 export const shortName = ({ firstName, lastName }) => `${firstName} ${surnameLetter(lastName)}.`;
+
+/** The students whom a short name would not tell apart. */
+export const withSharedShortNames = (students) =>
+    new Set([...groupBy(students, shortName).values()].filter((group) => group.length > 1).flat());
 
 export const initialsOf = ({ firstName, lastName }) =>
     firstLetter(firstName).toUpperCase() + surnameLetter(lastName);

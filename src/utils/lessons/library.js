@@ -1,0 +1,49 @@
+import { groupBy } from '../common/lists';
+import { foldText } from '../common/text';
+
+const searchTexts = new WeakMap();
+
+/** Folded once per version of a plan, so that a keystroke only scans. */
+export function searchTextOf(plan) {
+    if (!searchTexts.has(plan)) {
+        const { topic, unit, objectives, activities, resources, homework, support, extension, reflection } =
+            plan;
+        const steps = activities.flatMap(({ title, description }) => [title, description]);
+        searchTexts.set(
+            plan,
+            foldText(
+                [
+                    topic,
+                    unit,
+                    ...objectives,
+                    ...steps,
+                    ...resources,
+                    homework,
+                    support,
+                    extension,
+                    reflection,
+                ].join('\n'),
+            ),
+        );
+    }
+    return searchTexts.get(plan);
+}
+
+export function searchPlans(plans, query) {
+    const words = foldText(query).split(/\s+/).filter(Boolean);
+    return words.length === 0
+        ? plans
+        : plans.filter((plan) => words.every((word) => searchTextOf(plan).includes(word)));
+}
+
+/** [{ key, courseId, unit, plans }] from plans in teaching order, the unit most recently added to first. */
+export const groupByUnit = (plans) =>
+    [...groupBy(plans, ({ courseId, unit = '' }) => `${courseId} ${unit}`)]
+        .map(([key, group]) => ({
+            key,
+            courseId: group[0].courseId,
+            unit: group[0].unit,
+            plans: group,
+            newest: Math.max(...group.map(({ createdAt }) => createdAt)),
+        }))
+        .sort((a, b) => b.newest - a.newest);

@@ -1,0 +1,56 @@
+import { ENTITIES } from '../../config/entities';
+import { LIMITS } from '../../config/limits';
+import { fieldProblem, problemsOf } from '../records/fields';
+import { slotMinutes } from '../timetable/classTimes';
+import { LEVELS } from '../../config/choices';
+import { classesOn, firstClasses } from './classes';
+import { plannedSlot } from './pushBack';
+
+const USUAL_MINUTES = 45;
+
+export const SECTIONS = { objectives: 'Objectives', activities: 'Activities', resources: 'Resources' };
+export const EXTRAS = { homework: 'Homework', support: 'Support', extension: 'Extension' };
+
+/** A new plan for the class the teacher came from, or else for the course's next free class. */
+export function startingPlan(schedule, { date, start }, moment) {
+    const { course, plans } = schedule;
+    const entry = date
+        ? classesOn(schedule, date).find(({ slot }) => slot && slot.start === start)
+        : course && firstClasses(schedule, moment, 1, ({ plan }) => !plan)[0];
+    const newestFirst = [...plans].sort((a, b) => b.createdAt - a.createdAt);
+    const [latest] = newestFirst;
+    // In a homeroom the unit belongs to the subject, not to the course.
+    const latestOfSubject = entry?.slot.label
+        ? newestFirst.find((plan) => plannedSlot(schedule, plan)?.label === entry.slot.label)
+        : latest;
+    const minutes = entry ? slotMinutes(entry.slot) : (latest?.durationMin ?? USUAL_MINUTES);
+    return {
+        courseId: course?.id,
+        topic: '',
+        gradeLevel: latest?.gradeLevel ?? LEVELS[course?.level] ?? '',
+        context: latest?.context ?? '',
+        unit: latestOfSubject?.unit,
+        durationMin: Math.min(Math.max(minutes, LIMITS.lessonMinutesMin), LIMITS.lessonMinutesMax),
+        date: date ?? entry?.date,
+        start: entry?.slot.start,
+        objectives: [],
+        activities: [],
+        resources: [],
+    };
+}
+
+export const withoutBlankLines = (plan) => ({
+    ...plan,
+    objectives: plan.objectives.filter((line) => line.trim()),
+    activities: plan.activities.filter(({ title, description }) => title.trim() || description.trim()),
+    resources: plan.resources.filter((line) => line.trim()),
+});
+
+export const planProblems = (plan) => problemsOf('lessonPlans', withoutBlankLines(plan));
+
+export const itemProblem = (section, item) => fieldProblem(ENTITIES.lessonPlans.fields[section].item, item);
+
+/** Only web links open: another scheme could start a call or run a script. */
+export const linkIn = (resource) => /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;]/i.exec(resource)?.[0];
+
+export const thingsToBring = ({ resources }) => resources.filter((resource) => !linkIn(resource));

@@ -1,0 +1,74 @@
+import { groupBy } from '../common/lists';
+import { timetabledSlots } from '../timetable/meetings';
+import { classesFrom, classesOn, isStranded, pairUp } from './classes';
+import { sortPlans, whenKey } from './order';
+
+export const staysPut = (plan) => Boolean(plan.pinned || plan.taught);
+
+/** The slot a lesson was planned for, even if that day has since become a day off. */
+export const plannedSlot = ({ course, plans }, plan) =>
+    course && plan.date
+        ? pairUp(
+              timetabledSlots(course, plan.date),
+              plans.filter(({ date }) => date === plan.date),
+          ).find((pair) => pair.plan?.id === plan.id)?.slot
+        : undefined;
+
+/** Accepts the classes of that subject, or any class if the course has no such subject. */
+export function sameSubject(course, label) {
+    const offered = course.slots?.some((slot) => slot.label === label);
+    return ({ slot }) => !offered || slot.label === label;
+}
+
+function shiftSubject(schedule, pushed, accepts) {
+    const pushedIds = new Set(pushed.map(({ id }) => id));
+    const moves = [];
+    const positionOf = (plan) => whenKey(plan.date, plannedSlot(schedule, plan)?.start ?? plan.start);
+    let waiting = sortPlans(pushed);
+    for (const entry of classesFrom(schedule, { date: waiting[0].date })) {
+        const { date, slot, plan: occupant } = entry;
+        if (
+            !accepts(entry) ||
+            whenKey(date, slot.start) <= positionOf(waiting[0]) ||
+            (occupant && staysPut(occupant))
+        )
+            continue;
+        moves.push({ plan: waiting.shift(), date, start: slot.start });
+        if (occupant && !pushedIds.has(occupant.id)) waiting = sortPlans([...waiting, occupant]);
+        if (waiting.length === 0) break;
+    }
+    return [...moves, ...waiting.map((plan) => ({ plan, date: undefined, start: undefined }))];
+}
+
+/**
+ * Moves each lesson to the next class of its subject, and those it lands on in turn, keeping their order.
+ * Returns [{ plan, date, start }]; a lesson pushed past the course's end has no date. After a timetable
+ * change, `formerCourse` says which subject each lesson had.
+ */
+export function pushBack(schedule, lessons, formerCourse = schedule.course) {
+    const movable = lessons.filter((plan) => plan.date && !staysPut(plan));
+    const subjects = groupBy(
+        movable,
+        (plan) => plannedSlot({ ...schedule, course: formerCourse }, plan)?.label,
+    );
+    const moves = new Map();
+    for (const [label, pushed] of subjects) {
+        const plans = schedule.plans.map((plan) => {
+            const { date, start } = moves.get(plan.id) ?? plan;
+            return { ...plan, date, start };
+        });
+        for (const move of shiftSubject({ ...schedule, plans }, pushed, sameSubject(schedule.course, label)))
+            moves.set(move.plan.id, move);
+    }
+    return [...moves.values()];
+}
+
+/** Coming lessons that had a class under `before` and have none under `after`. */
+export function newlyStranded(before, after, today) {
+    const strandedIn = (schedule, plan) =>
+        isStranded(classesOn(schedule, plan.date).find((entry) => entry.plan === plan));
+    return after.plans.filter(
+        (plan) =>
+            plan.date >= today && !staysPut(plan) && strandedIn(after, plan) && !strandedIn(before, plan),
+    );
+}

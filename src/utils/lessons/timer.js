@@ -1,0 +1,16 @@
+// A timer is { step, startedAt, pausedAt }. It holds instants rather than counting ticks, so it stays
+// right while the phone is locked.
+
+export const startStep = (step, now) => ({ step, startedAt: now });
+
+export const togglePause = ({ step, startedAt, pausedAt }, now) =>
+    pausedAt ? startStep(step, startedAt + now - pausedAt) : { step, startedAt, pausedAt: now };
+
+/** Negative once the activity has overrun. */
+export const secondsLeft = ({ startedAt, pausedAt }, minutes, now) =>
+    minutes * 60 - Math.max(0, Math.floor(((pausedAt ?? now) - startedAt) / 1000));
+
+export function clockLabel(seconds) {
+    const whole = Math.abs(seconds);
+    return `${seconds < 0 ? '+' : ''}${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+}

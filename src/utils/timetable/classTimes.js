@@ -1,0 +1,45 @@
+// The timetable as a teacher enters it: one "class time" is a start and end shared by several weekdays.
+import { LIMITS } from '../../config/limits';
+import { shortWeekdayLabel, timeLabel } from '../common/dateLabels';
+import { isTime, minutesOfDay } from '../common/dates';
+import { groupBy } from '../common/lists';
+
+export const toClassTimes = (slots = []) =>
+    [
+        ...groupBy(slots, ({ start, end, label, week }) =>
+            JSON.stringify([start, end, label, week]),
+        ).values(),
+    ].map((group) => {
+        const { weekday, ...shared } = group[0];
+        return { ...shared, weekdays: group.map((slot) => slot.weekday) };
+    });
+
+export const toSlots = (classTimes) =>
+    classTimes.flatMap(({ weekdays, ...shared }) =>
+        [...weekdays].sort().map((weekday) => ({ weekday, ...shared })),
+    );
+
+const clash = (a, b) =>
+    a.weekdays.some((weekday) => b.weekdays.includes(weekday)) &&
+    (!a.week || !b.week || a.week === b.week) &&
+    a.start < b.end &&
+    b.start < a.end;
+
+export function classTimeProblem(classTime, others) {
+    const { weekdays, start, end, label = '' } = classTime;
+    if (weekdays.length === 0) return 'Pick at least one day';
+    if (!isTime(start) || !isTime(end)) return 'Pick a start and an end';
+    if (end <= start) return 'The class must end after it starts';
+    if (label.length > LIMITS.label) return `Keep the subject to ${LIMITS.label} characters`;
+    return others.some((other) => clash(classTime, other))
+        ? 'This overlaps another class time of this course'
+        : undefined;
+}
+
+export const slotMinutes = ({ start, end }) => minutesOfDay(end) - minutesOfDay(start);
+
+export const slotTimesLabel = ({ start, end }) => `${timeLabel(start)}–${timeLabel(end)}`;
+
+/** "Mon, Wed, Fri" */
+export const meetingDaysLabel = ({ slots = [] }) =>
+    [...new Set(slots.map(({ weekday }) => weekday))].sort().map(shortWeekdayLabel).join(', ');

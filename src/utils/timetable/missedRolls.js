@@ -1,0 +1,20 @@
+import { isEnrolledOn } from '../attendance/enrolment';
+import { dateOf, datesBetween, shiftDate } from '../common/dates';
+import { slotsOn } from './meetings';
+
+export const MISSED_ROLL_DAYS = 14;
+
+export const expectsRoll = (course, daysOff, date) =>
+    date >= dateOf(course.createdAt) && slotsOn(course, daysOff, date).length > 0;
+
+/** Recent dates on which the course met and no roll was saved, oldest first. */
+export function missedRollDates({ course, daysOff, rolls, students, today }) {
+    if (course.rollReminders === false) return [];
+    const taken = new Set(rolls.map(({ date }) => date));
+    return datesBetween(shiftDate(today, -MISSED_ROLL_DAYS), shiftDate(today, -1)).filter(
+        (date) =>
+            !taken.has(date) &&
+            expectsRoll(course, daysOff, date) &&
+            students.some((student) => isEnrolledOn(student, date)),
+    );
+}
