@@ -1,0 +1,49 @@
+// In a browser the same files live in IndexedDB, keyed `folder/name`.
+import { openDB } from 'idb';
+
+const STORE = 'files';
+let connection;
+
+function database() {
+    connection ??= openDB('bellbook', 1, {
+        upgrade: (db) => db.createObjectStore(STORE),
+        terminated() {
+            connection = undefined;
+        },
+    });
+    return connection;
+}
+
+async function change(operation) {
+    // Strict, so that "Saved" means on disk and not in the browser's buffer.
+    const transaction = (await database()).transaction(STORE, 'readwrite', { durability: 'strict' });
+    await Promise.all([operation(transaction.store), transaction.done]);
+}
+
+export const files = {
+    folder(name) {
+        const prefix = `${name}/`;
+        const everything = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+        return {
+            list: async () =>
+                (await (await database()).getAllKeys(STORE, everything)).map((key) =>
+                    key.slice(prefix.length),
+                ),
+            async readTexts(names) {
+                const { store } = (await database()).transaction(STORE);
+                return Promise.all(names.map((fileName) => store.get(prefix + fileName)));
+            },
+            readBytes: async (fileName) => (await database()).get(STORE, prefix + fileName),
+            write: (fileName, content) => change((store) => store.put(content, prefix + fileName)),
+            remove: (fileName) => change((store) => store.delete(prefix + fileName)),
+            erase: () => change((store) => store.delete(everything)),
+        };
+    },
+
+    // Downloads go straight from memory, so a browser has no cache of shared files.
+    clearCache: async () => {},
+
+    discard: async (uri) => URL.revokeObjectURL(uri),
+
+    readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+};

@@ -1,0 +1,81 @@
+import { LIMITS } from '../../config/limits';
+import { PlainError } from '../../utils/common/errors';
+import { changedFields } from '../../utils/common/values';
+import { continuationOf, nextLessonAfter } from '../../utils/lessons/carryOver';
+import { copiesFor } from '../../utils/lessons/copy';
+import { withoutBlankLines } from '../../utils/lessons/planForm';
+import { plannedSlot, pushBack } from '../../utils/lessons/pushBack';
+import { editRecords, patch, put, remove } from '../edit';
+import { selectRecords } from '../records';
+import { selectSchedule } from '../selectors';
+
+/** Saves what changed between `base` and `plan`, so a move or a sync since the draft began is kept. */
+export const savePlan =
+    ({ id, saved, base, plan }) =>
+    async (dispatch, getState, { loader, newId }) => {
+        const written = withoutBlankLines(plan);
+        if (!saved)
+            return dispatch(
+                editRecords([
+                    put('lessonPlans', { ...written, id: written.courseId === base.courseId ? id : newId() }),
+                ]),
+            );
+        const changed = changedFields(base, written);
+        if (written.courseId === saved.courseId)
+            return dispatch(editRecords([patch('lessonPlans', saved, changed)]));
+
+        // A plan's course names its file, so a change of course is a copy and a delete.
+        await loader.load(['materials']);
+        const copy = { ...saved, ...changed, id: newId() };
+        const relinked = selectRecords(getState(), 'materials')
+            .filter(({ lessonPlanId }) => lessonPlanId === id)
+            .map((material) => patch('materials', material, { lessonPlanId: copy.id }));
+        return dispatch(editRecords([put('lessonPlans', copy), ...relinked, remove('lessonPlans', saved)]));
+    };
+
+/** Pushes back each { lessons, formerCourse } as one edit, with one undo. */
+export const pushBackLessons = (groups) => (dispatch, getState) => {
+    const moves = groups.flatMap(({ lessons, formerCourse }) =>
+        pushBack(selectSchedule(getState(), lessons[0].courseId), lessons, formerCourse),
+    );
+    return dispatch(
+        editRecords(moves.map(({ plan, date, start }) => patch('lessonPlans', plan, { date, start }))),
+    );
+};
+
+export const copyLessons =
+    (plans, courseIds, moment) =>
+    async (dispatch, getState, { loader }) => {
+        await loader.load(['lessonPlans', 'daysOff'], courseIds);
+        const sources = plans.map((plan) => ({
+            plan,
+            label: plannedSlot(selectSchedule(getState(), plan.courseId), plan)?.label,
+        }));
+        const copies = courseIds.flatMap((courseId) =>
+            copiesFor(selectSchedule(getState(), courseId), sources, moment),
+        );
+        return dispatch(editRecords(copies.map((copy) => put('lessonPlans', copy))));
+    };
+
+/** `carried` activities open the next lesson, which is created if it isn't planned yet. */
+export const markTaught =
+    (plan, { reflection, reteach, carried }, today) =>
+    async (dispatch, getState) => {
+        const changes = [
+            patch('lessonPlans', plan, { taught: true, reflection, reteach, date: plan.date ?? today }),
+        ];
+        if (carried.length > 0) {
+            const next = nextLessonAfter(selectSchedule(getState(), plan.courseId), plan, today);
+            const activities = [...carried, ...(next.plan?.activities ?? [])];
+            if (activities.length > LIMITS.planItems)
+                throw new PlainError(
+                    `The next lesson would have more than ${LIMITS.planItems} activities. Carry fewer.`,
+                );
+            changes.unshift(
+                next.plan
+                    ? patch('lessonPlans', next.plan, { activities })
+                    : put('lessonPlans', continuationOf(plan, carried, next)),
+            );
+        }
+        return dispatch(editRecords(changes));
+    };

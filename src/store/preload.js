@@ -1,0 +1,26 @@
+import { ENTITY_NAMES } from '../config/entities';
+import { dateOf, shiftDate } from '../utils/common/dates';
+import { MISSED_ROLL_DAYS } from '../utils/timetable/missedRolls';
+import { selectActiveCourses } from './selectors';
+
+const activeScopes = (state) => [undefined, ...selectActiveCourses(state).map(({ id }) => id)];
+
+/** Just what the first screen shows. A screen loads anything else it needs when it opens. */
+export const loadForToday =
+    () =>
+    (dispatch, getState, { loader, deviceNow }) => {
+        const today = dateOf(deviceNow());
+        const range = { from: shiftDate(today, -MISSED_ROLL_DAYS), to: today };
+        return loader.load(
+            ['daysOff', 'tasks', 'attendanceMarks', 'lessonPlans', 'dailyLogs'],
+            activeScopes(getState()),
+            range,
+        );
+    };
+
+/** The rest of the courses in use, one at a time so that no frame waits long. */
+export const loadActiveCourses =
+    () =>
+    async (dispatch, getState, { loader }) => {
+        for (const courseId of activeScopes(getState())) await loader.load(ENTITY_NAMES, [courseId]);
+    };

@@ -1,0 +1,42 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { buildRolls } from '../utils/attendance/rolls';
+import { sortByName } from '../utils/common/names';
+import { comparePlain, compareText } from '../utils/common/text';
+import { sortPlans } from '../utils/lessons/order';
+import { preferenceKey } from './local';
+import { selectRecords } from './records';
+
+export const NAME_ORDER = preferenceKey('nameOrder');
+
+const sortedCourses = weakMapMemoize((courses) =>
+    [...courses].sort(
+        (a, b) => compareText(a.name, b.name) || compareText(a.group, b.group) || comparePlain(a.id, b.id),
+    ),
+);
+const activeAmong = weakMapMemoize((courses) => courses.filter((course) => !course.archived));
+const sortedStudents = weakMapMemoize(sortByName);
+const sortedPlans = weakMapMemoize(sortPlans);
+const rollsOf = weakMapMemoize(buildRolls);
+const scheduleOf = weakMapMemoize((plans, daysOff, course) => ({ course, daysOff, plans }));
+
+export const selectCourses = (state) => sortedCourses(selectRecords(state, 'courses'));
+
+export const selectActiveCourses = (state) => activeAmong(selectCourses(state));
+
+export const selectCourse = (state, courseId) => selectCourses(state).find(({ id }) => id === courseId);
+
+export const selectStudents = (state, courseId) =>
+    sortedStudents(selectRecords(state, 'students', courseId), state.local[NAME_ORDER]);
+
+export const selectPlans = (state, courseId) => sortedPlans(selectRecords(state, 'lessonPlans', courseId));
+
+/** { course, daysOff, plans }. With no course, it holds the plans that belong to none. */
+export const selectSchedule = (state, courseId) =>
+    scheduleOf(selectPlans(state, courseId), selectRecords(state, 'daysOff'), selectCourse(state, courseId));
+
+export const selectRolls = (state, courseId, range) =>
+    rollsOf(
+        selectRecords(state, 'attendanceSessions', courseId, range),
+        selectRecords(state, 'attendanceMarks', courseId, range),
+        selectRecords(state, 'students', courseId),
+    );
