@@ -1,6 +1,6 @@
 import { ENTITY_NAMES } from '../config/entities';
-import { dateOf, shiftDate } from '../utils/common/dates';
-import { MISSED_ROLL_DAYS } from '../utils/timetable/missedRolls';
+import { dateOf } from '../utils/common/dates';
+import { recentRange } from '../utils/timetable/missedRolls';
 import { selectActiveCourses } from './selectors';
 
 const activeScopes = (state) => [undefined, ...selectActiveCourses(state).map(({ id }) => id)];
@@ -9,8 +9,7 @@ const activeScopes = (state) => [undefined, ...selectActiveCourses(state).map(({
 export const loadForToday =
     () =>
     (dispatch, getState, { loader, deviceNow }) => {
-        const today = dateOf(deviceNow());
-        const range = { from: shiftDate(today, -MISSED_ROLL_DAYS), to: today };
+        const range = recentRange(dateOf(deviceNow()));
         return loader.load(
             ['daysOff', 'tasks', 'attendanceMarks', 'lessonPlans', 'dailyLogs'],
             activeScopes(getState()),

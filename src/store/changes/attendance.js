@@ -1,6 +1,8 @@
 import { ENTITIES } from '../../config/entities';
 import { isPlainlyPresent, markOf, studentsOnRoll } from '../../utils/attendance/rollEdits';
 import { rollOn } from '../../utils/attendance/rolls';
+import { dateOf } from '../../utils/common/dates';
+import { PlainError } from '../../utils/common/errors';
 import { editRecords, patch, put, remove } from '../edit';
 import { draftKey } from '../local';
 import { selectRecords } from '../records';
@@ -11,7 +13,9 @@ export const rollDraftKey = (courseId, date) => draftKey('roll', courseId, date)
 /** Writes the session, and only the marks that the teacher changed. */
 export const saveRoll =
     (courseId, date, edits) =>
-    async (dispatch, getState, { loader }) => {
+    async (dispatch, getState, { loader, deviceNow }) => {
+        if (date > dateOf(deviceNow()))
+            throw new PlainError('A roll can’t be saved for a day that hasn’t come yet.');
         const day = { from: date, to: date };
         await loader.load(['attendanceMarks'], [courseId], day);
         const state = getState();

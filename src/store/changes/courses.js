@@ -1,7 +1,7 @@
 import { currentStudents } from '../../utils/attendance/enrolment';
 import { newlyStranded } from '../../utils/lessons/pushBack';
 import { editRecords, put } from '../edit';
-import { selectCourses, selectSchedule, selectStudents } from '../selectors';
+import { selectActiveCourses, selectSchedule, selectStudents } from '../selectors';
 import { newStudent } from './students';
 
 /** With `studentsFrom`, a course's id, it starts with that course's current students but none of their notes. */
@@ -19,18 +19,16 @@ export const createCourse =
 
 /** Edits a timetable or days off. The result's `stranded` lists { formerCourse, lessons } that lost their class. */
 export const editCalendar =
-    (changes, today) =>
+    (changes, from) =>
     async (dispatch, getState, { loader }) => {
-        const courseIds = selectCourses(getState())
-            .filter(({ archived }) => !archived)
-            .map(({ id }) => id);
+        const courseIds = selectActiveCourses(getState()).map(({ id }) => id);
         await loader.load(['lessonPlans', 'daysOff'], courseIds);
         const before = getState();
         const result = await dispatch(editRecords(changes));
         const stranded = courseIds.map((courseId) => {
             const after = selectSchedule(getState(), courseId);
             const former = { ...selectSchedule(before, courseId), plans: after.plans };
-            return { formerCourse: former.course, lessons: newlyStranded(former, after, today) };
+            return { formerCourse: former.course, lessons: newlyStranded(former, after, from) };
         });
         return { ...result, stranded: stranded.filter(({ lessons }) => lessons.length > 0) };
     };

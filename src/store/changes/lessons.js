@@ -6,8 +6,11 @@ import { copiesFor } from '../../utils/lessons/copy';
 import { withoutBlankLines } from '../../utils/lessons/planForm';
 import { plannedSlot, pushBack } from '../../utils/lessons/pushBack';
 import { editRecords, patch, put, remove } from '../edit';
+import { draftKey, setLocal } from '../local';
 import { selectRecords } from '../records';
 import { selectSchedule } from '../selectors';
+
+export const planDraftKey = ({ id, courseId }) => draftKey('plan', courseId, id);
 
 /** Saves what changed between `base` and `plan`, so a move or a sync since the draft began is kept. */
 export const savePlan =
@@ -32,6 +35,15 @@ export const savePlan =
             .map((material) => patch('materials', material, { lessonPlanId: copy.id }));
         return dispatch(editRecords([put('lessonPlans', copy), ...relinked, remove('lessonPlans', saved)]));
     };
+
+/** Removes a plan, if it was ever saved, and its draft. Undo brings both back. */
+export const deleteLesson = (plan) => async (dispatch, getState) => {
+    const key = planDraftKey(plan);
+    const draft = getState().local[key];
+    const result = await dispatch(editRecords([remove('lessonPlans', plan)]));
+    dispatch(setLocal(key, undefined));
+    return { ...result, beforeUndo: () => dispatch(setLocal(key, draft)) };
+};
 
 /** Pushes back each { lessons, formerCourse } as one edit, with one undo. */
 export const pushBackLessons = (groups) => (dispatch, getState) => {

@@ -24,6 +24,8 @@ export const shortDateLabel = labeller({ weekday: 'short', day: 'numeric', month
 export const dayMonthLabel = labeller({ day: 'numeric', month: 'short' });
 /** 21 Jan 2027 */
 export const fullDateLabel = labeller({ day: 'numeric', month: 'short', year: 'numeric' });
+/** Jan */
+export const shortMonthLabel = labeller({ month: 'short' });
 /** January 2027 */
 export const monthLabel = labeller({ month: 'long', year: 'numeric' }, (month) => toLocalDate(`${month}-01`));
 /** 9:45, or 9:45 AM */

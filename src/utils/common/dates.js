@@ -38,6 +38,8 @@ export const datesBetween = (from, to) =>
 /** Both ends are included, and a missing end is open. */
 export const isWithin = (date, from, to) => (!from || date >= from) && (!to || date <= to);
 
+export const orderProblem = (from, to) => (to < from ? 'This is before the start' : undefined);
+
 /** 1 for Monday to 7 for Sunday. */
 export const weekdayOf = (date) => getISODay(toLocalDate(date));
 

@@ -6,7 +6,7 @@ import { fullName } from '../common/names';
 import { dotted } from '../common/text';
 import { courseTitle } from '../courses/courses';
 import { startOf } from '../lessons/classes';
-import { EXTRAS, SECTIONS } from '../lessons/planForm';
+import { activityLine, EXTRAS, SECTIONS } from '../lessons/planForm';
 import { slotTimesLabel } from '../timetable/classTimes';
 import { bulletList, html, paragraph, printable, table, typed } from './html';
 import { textList } from './plainText';
@@ -45,13 +45,7 @@ export const planText = (plan, course) =>
     [
         `${plan.topic}\n${planFacts(plan, course)}`,
         ...textList(SECTIONS.objectives, plan.objectives),
-        ...textList(
-            SECTIONS.activities,
-            plan.activities.map(
-                ({ title, minutes, description }) =>
-                    `${title} (${minutes} min)${description && `: ${description}`}`,
-            ),
-        ),
+        ...textList(SECTIONS.activities, plan.activities.map(activityLine)),
         ...textList(SECTIONS.resources, plan.resources),
         ...Object.entries(EXTRAS).flatMap(([field, heading]) =>
             plan[field] ? `${heading}\n${plan[field]}` : [],

@@ -1,5 +1,5 @@
 // A "setup" is the evaluation form: { scale, periods }, each period holding its categories.
-import { shiftDate } from '../common/dates';
+import { orderProblem, shiftDate } from '../common/dates';
 import { countLabel } from '../common/text';
 import { pick } from '../common/values';
 import { problemsOf } from '../records/fields';
@@ -24,7 +24,7 @@ export function scaleProblems(scale, grades) {
 }
 
 export const periodProblems = (period) => ({
-    ...(period.endDate < period.startDate && { endDate: 'This is before the start' }),
+    endDate: orderProblem(period.startDate, period.endDate),
     ...problemsOf('periods', period, ['name', 'startDate', 'endDate']),
 });
 
@@ -34,7 +34,7 @@ export const setupIsValid = ({ scale, periods }, grades) =>
     [
         scaleProblems(scale, grades),
         ...periods.flatMap((period) => [periodProblems(period), ...period.categories.map(categoryProblems)]),
-    ].every((problems) => Object.keys(problems).length === 0);
+    ].every((problems) => !Object.values(problems).some(Boolean));
 
 export const setupOf = (scale, pages) => ({
     scale: pick(scale, ['min', 'max', 'passMark']),

@@ -2,6 +2,7 @@ import { hasLeft } from '../attendance/enrolment';
 import { isAway } from '../attendance/rate';
 import { rollOn } from '../attendance/rolls';
 import { listLabel } from '../common/text';
+import { plannedSlot } from './pushBack';
 
 const MOST_NAMES = 3;
 
@@ -25,6 +26,12 @@ export function lessonsToCatchUp(studentId, plans, rolls) {
         .filter(({ caughtUp }) => !caughtUp)
         .reverse();
 }
+
+/** The latest lesson of the same subject on an earlier day. */
+export const lessonBefore = (schedule, { date, slot }) =>
+    schedule.plans.findLast(
+        (plan) => plan.date < date && (!slot?.label || plannedSlot(schedule, plan)?.label === slot.label),
+    );
 
 /** "Mateo and Priya missed “Naming fractions”." */
 export function missedSentence(plan, students) {

@@ -1,8 +1,11 @@
+import { LEVELS } from '../../config/choices';
 import { ENTITIES } from '../../config/entities';
 import { LIMITS } from '../../config/limits';
+import { relativeDateLabel, timeLabel } from '../common/dateLabels';
+import { dotted } from '../common/text';
+import { pick } from '../common/values';
 import { fieldProblem, problemsOf } from '../records/fields';
 import { slotMinutes } from '../timetable/classTimes';
-import { LEVELS } from '../../config/choices';
 import { classesOn, firstClasses } from './classes';
 import { plannedSlot } from './pushBack';
 
@@ -39,6 +42,22 @@ export function startingPlan(schedule, { date, start }, moment) {
     };
 }
 
+/** The fields that change with the course. With `from`, whatever was only filled in from it is filled in anew. */
+export function forAnotherCourse(plan, from, to, moment) {
+    const filledIn = from ? startingPlan(from, plan, moment) : {};
+    const untouched = ['gradeLevel', 'context', 'unit', 'durationMin'].filter(
+        (name) => from && plan[name] === filledIn[name],
+    );
+    const next = startingPlan(to, {}, moment);
+    return { ...pick(next, ['courseId', 'start', ...untouched]), date: next.date ?? plan.date };
+}
+
+export const whenLabel = ({ date, start }, today) =>
+    date ? dotted(relativeDateLabel(date, today), start && timeLabel(start)) : 'Not scheduled';
+
+export const activityLine = ({ title, minutes, description }) =>
+    `${title} (${minutes} min)${description && `: ${description}`}`;
+
 export const withoutBlankLines = (plan) => ({
     ...plan,
     objectives: plan.objectives.filter((line) => line.trim()),
@@ -49,8 +68,3 @@ export const withoutBlankLines = (plan) => ({
 export const planProblems = (plan) => problemsOf('lessonPlans', withoutBlankLines(plan));
 
 export const itemProblem = (section, item) => fieldProblem(ENTITIES.lessonPlans.fields[section].item, item);
-
-/** Only web links open: another scheme could start a call or run a script. */
-export const linkIn = (resource) => /\bhttps?:\/\/[^\s<>"]*[^\s<>".,;]/i.exec(resource)?.[0];
-
-export const thingsToBring = ({ resources }) => resources.filter((resource) => !linkIn(resource));

@@ -1,4 +1,5 @@
 import { groupBy } from '../common/lists';
+import { countLabel, listLabel } from '../common/text';
 import { timetabledSlots } from '../timetable/meetings';
 import { classesFrom, classesOn, isStranded, pairUp } from './classes';
 import { sortPlans, whenKey } from './order';
@@ -63,12 +64,19 @@ export function pushBack(schedule, lessons, formerCourse = schedule.course) {
     return [...moves.values()];
 }
 
-/** Coming lessons that had a class under `before` and have none under `after`. */
-export function newlyStranded(before, after, today) {
+export function movedMessage(plans) {
+    const dropped = plans.filter(({ date }) => !date);
+    const moved = `Pushed back ${countLabel(plans.length, 'lesson')}`;
+    if (dropped.length === 0) return moved;
+    return `${moved}. The course has no class left for ${listLabel(dropped.map(({ topic }) => `“${topic}”`))}, now unscheduled.`;
+}
+
+/** Lessons from a date on that had a class under `before` and have none under `after`. */
+export function newlyStranded(before, after, from) {
     const strandedIn = (schedule, plan) =>
         isStranded(classesOn(schedule, plan.date).find((entry) => entry.plan === plan));
     return after.plans.filter(
         (plan) =>
-            plan.date >= today && !staysPut(plan) && strandedIn(after, plan) && !strandedIn(before, plan),
+            plan.date >= from && !staysPut(plan) && strandedIn(after, plan) && !strandedIn(before, plan),
     );
 }

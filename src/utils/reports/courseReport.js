@@ -5,11 +5,15 @@ import { averageLabel, choosePage, meanOf } from '../grades/averages';
 
 const BANDS = 5;
 
+export const gradeRisk = (average, scale) =>
+    average < scale?.passMark
+        ? `Average ${averageLabel(average)} is below the pass mark of ${scale.passMark}`
+        : undefined;
+
 /** Why a student is at risk, as sentences. Empty when they are not. */
-export const riskReasons = ({ counts, average, scale }) =>
+const riskReasons = ({ counts, average, scale }) =>
     [
-        average < scale?.passMark &&
-            `Average ${averageLabel(average)} is below the pass mark of ${scale.passMark}`,
+        gradeRisk(average, scale),
         isBelowGoal(counts) &&
             `Attendance ${rateLabel(counts)} is below ${GOAL_PERCENT}% (${missedLabel(counts).toLowerCase()})`,
     ].filter(Boolean);

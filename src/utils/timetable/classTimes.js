@@ -1,7 +1,7 @@
 // The timetable as a teacher enters it: one "class time" is a start and end shared by several weekdays.
 import { LIMITS } from '../../config/limits';
-import { shortWeekdayLabel, timeLabel } from '../common/dateLabels';
-import { isTime, minutesOfDay } from '../common/dates';
+import { timeLabel } from '../common/dateLabels';
+import { isTime, minutesOfDay, timeAtMinute } from '../common/dates';
 import { groupBy } from '../common/lists';
 
 export const toClassTimes = (slots = []) =>
@@ -25,21 +25,28 @@ const clash = (a, b) =>
     a.start < b.end &&
     b.start < a.end;
 
-export function classTimeProblem(classTime, others) {
+export function classTimeProblems(classTime, others) {
     const { weekdays, start, end, label = '' } = classTime;
-    if (weekdays.length === 0) return 'Pick at least one day';
-    if (!isTime(start) || !isTime(end)) return 'Pick a start and an end';
-    if (end <= start) return 'The class must end after it starts';
-    if (label.length > LIMITS.label) return `Keep the subject to ${LIMITS.label} characters`;
+    if (weekdays.length === 0) return { weekdays: 'Pick at least one day' };
+    if (!isTime(start) || !isTime(end)) return { end: 'Pick a start and an end' };
+    if (end <= start) return { end: 'The class must end after it starts' };
+    if (label.length > LIMITS.label) return { label: `Use at most ${LIMITS.label} characters` };
     return others.some((other) => clash(classTime, other))
-        ? 'This overlaps another class time of this course'
-        : undefined;
+        ? { end: 'This overlaps another class of this course' }
+        : {};
 }
 
 export const slotMinutes = ({ start, end }) => minutesOfDay(end) - minutesOfDay(start);
 
 export const slotTimesLabel = ({ start, end }) => `${timeLabel(start)}–${timeLabel(end)}`;
 
-/** "Mon, Wed, Fri" */
-export const meetingDaysLabel = ({ slots = [] }) =>
-    [...new Set(slots.map(({ weekday }) => weekday))].sort().map(shortWeekdayLabel).join(', ');
+/** The same length of class from another start. */
+export const startingAt = (start, minutes) => ({
+    start,
+    end: start && timeAtMinute(minutesOfDay(start) + minutes),
+});
+
+export const followingClassTime = (previous = { start: '08:15', end: '09:00' }) => ({
+    weekdays: [],
+    ...startingAt(previous.end, slotMinutes(previous)),
+});

@@ -2,7 +2,9 @@ import { isEnrolledOn } from '../attendance/enrolment';
 import { dateOf, datesBetween, shiftDate } from '../common/dates';
 import { slotsOn } from './meetings';
 
-export const MISSED_ROLL_DAYS = 14;
+const LOOK_BACK_DAYS = 14;
+
+export const recentRange = (today) => ({ from: shiftDate(today, -LOOK_BACK_DAYS), to: today });
 
 export const expectsRoll = (course, daysOff, date) =>
     date >= dateOf(course.createdAt) && slotsOn(course, daysOff, date).length > 0;
@@ -11,7 +13,7 @@ export const expectsRoll = (course, daysOff, date) =>
 export function missedRollDates({ course, daysOff, rolls, students, today }) {
     if (course.rollReminders === false) return [];
     const taken = new Set(rolls.map(({ date }) => date));
-    return datesBetween(shiftDate(today, -MISSED_ROLL_DAYS), shiftDate(today, -1)).filter(
+    return datesBetween(recentRange(today).from, shiftDate(today, -1)).filter(
         (date) =>
             !taken.has(date) &&
             expectsRoll(course, daysOff, date) &&

@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { FlatList, View } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import { RADIUS, READABLE_WIDTH, SPACE } from '../../theme/theme';
+import SectionTitle from './SectionTitle';
+import Stack from './Stack';
+
+const idOf = (item) => item.id;
+
+/** A screen's scrolling body: `sections` of { key, title, action, data } drawn as cards, only near the view. */
+export default function CardList({ sections, renderItem, keyOf = idOf, header, footer, rowsInView = 12 }) {
+    const styles = useStyles();
+    const entries = useMemo(
+        () =>
+            sections.flatMap(({ title, key = title, action, data }) => [
+                ...(title && data.length > 0 ? [{ key: `title ${key}`, title, action }] : []),
+                ...data.map((item, index) => ({
+                    key: String(keyOf(item)),
+                    item,
+                    first: index === 0,
+                    last: index === data.length - 1,
+                })),
+            ]),
+        [sections, keyOf],
+    );
+
+    const renderEntry = ({ item: { title, action, item, first, last } }) =>
+        title ? (
+            <SectionTitle title={title} action={action} />
+        ) : (
+            <View style={[styles.slice, first && styles.first, last && styles.last]}>
+                {!first && <View style={styles.line} />}
+                {renderItem(item)}
+            </View>
+        );
+
+    return (
+        <FlatList
+            data={entries}
+            renderItem={renderEntry}
+            ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+            ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
+            contentContainerStyle={styles.content}
+            initialNumToRender={rowsInView}
+            maxToRenderPerBatch={6}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            // Clipping takes the focus from a field on Android.
+            removeClippedSubviews={false}
+        />
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    content: {
+        width: '100%',
+        maxWidth: READABLE_WIDTH,
+        alignSelf: 'center',
+        paddingHorizontal: SPACE.edge,
+        paddingBottom: SPACE.lg,
+    },
+    header: { paddingBottom: SPACE.md },
+    slice: {
+        backgroundColor: colors.card,
+        borderColor: colors.line,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+    },
+    first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
+    last: {
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: RADIUS.lg,
+        borderBottomRightRadius: RADIUS.lg,
+        marginBottom: SPACE.sm,
+    },
+    line: { height: 1, marginHorizontal: SPACE.lg, backgroundColor: colors.line },
+}));

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../context/ThemeContext';
+import { RADIUS } from '../../theme/theme';
+import Icon from './Icon';
+import Text from './Text';
+
+export default function Pill({ label, icon, tone = 'soft', bare }) {
+    const colors = useColors();
+    return (
+        <View style={[styles.pill, !bare && { backgroundColor: colors[`${tone}Tint`] }]}>
+            {icon && <Icon name={icon} tone={tone} size={15} />}
+            <Text variant="smallStrong" tone={tone}>
+                {label}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    pill: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 5,
+        maxWidth: '100%',
+        paddingHorizontal: 10,
+        paddingVertical: 6,
+        borderRadius: RADIUS.round,
+    },
+});

@@ -1,0 +1,46 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../context/ThemeContext';
+import { SPACE } from '../../theme/theme';
+import Notice from './Notice';
+import PageWidth from './PageWidth';
+import Stack from './Stack';
+
+/** With `list`, the children scroll themselves. The `footer` holds the main action, and shows the `error`. */
+export default function ScreenBody({ list, wide, footer, error, children }) {
+    const styles = useStyles();
+    const { bottom } = useSafeAreaInsets();
+    return (
+        <View style={styles.fill}>
+            {list ? (
+                <View style={styles.fill}>{children}</View>
+            ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                    <PageWidth wide={wide} style={{ paddingBottom: SPACE.xl + (footer ? 0 : bottom) }}>
+                        {children}
+                    </PageWidth>
+                </ScrollView>
+            )}
+            {footer ? (
+                <View style={[styles.footer, { paddingBottom: bottom }]}>
+                    <PageWidth gap="sm">
+                        <Notice message={error} />
+                        <Stack row wrap gap="sm">
+                            {footer}
+                        </Stack>
+                    </PageWidth>
+                </View>
+            ) : null}
+        </View>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    fill: { flex: 1 },
+    footer: {
+        paddingTop: SPACE.md,
+        backgroundColor: colors.card,
+        borderTopWidth: 1,
+        borderTopColor: colors.line,
+    },
+}));

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme/theme';
+
+/** Lays its children out with a gap from the spacing scale, in a column or a `row`. */
+export default function Stack({ gap = 'md', row, wrap, top, fill, style, ...rest }) {
+    return (
+        <View
+            style={[
+                styles[gap],
+                row && styles.row,
+                wrap && styles.wrap,
+                top && styles.top,
+                fill && styles.fill,
+                style,
+            ]}
+            {...rest}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    ...Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+    row: { flexDirection: 'row', alignItems: 'center' },
+    wrap: { flexWrap: 'wrap' },
+    top: { alignItems: 'flex-start' },
+    fill: { flex: 1 },
+});

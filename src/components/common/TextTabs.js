@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import { SPACE, TOUCH } from '../../theme/theme';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** `options` maps each value to its label. */
+export default function TextTabs({ options, value, onChange }) {
+    const styles = useStyles();
+    const scroller = useRef(null);
+    const reveal = ({ nativeEvent }) =>
+        scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false });
+    return (
+        <ScrollView
+            ref={scroller}
+            horizontal
+            role="tablist"
+            showsHorizontalScrollIndicator={false}
+            style={styles.bar}
+            contentContainerStyle={styles.tabs}
+        >
+            {Object.entries(options).map(([option, label]) => {
+                const selected = option === value;
+                return (
+                    <Touchable
+                        key={option}
+                        role="tab"
+                        aria-selected={selected}
+                        onPress={() => onChange(option)}
+                        onLayout={selected ? reveal : undefined}
+                        style={[styles.tab, selected && styles.selected]}
+                    >
+                        <Text variant={selected ? 'tabStrong' : 'tab'} tone={selected ? 'text' : 'soft'}>
+                            {label}
+                        </Text>
+                    </Touchable>
+                );
+            })}
+        </ScrollView>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    bar: { flexGrow: 0, borderBottomWidth: 1, borderBottomColor: colors.line },
+    tabs: { gap: SPACE.lg - 1 },
+    tab: {
+        minHeight: TOUCH,
+        minWidth: TOUCH,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderBottomWidth: 2,
+        borderBottomColor: 'transparent',
+    },
+    selected: { borderBottomColor: colors.text },
+}));

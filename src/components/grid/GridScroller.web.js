@@ -1,0 +1,48 @@
+import { useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export function Pinned({ edge, style, children }) {
+    return <View style={[style, styles[edge]]}>{children}</View>;
+}
+
+/** One box that scrolls both ways. `insets` keep a focused cell from hiding under what is pinned. */
+export default function GridScroller({
+    label,
+    width,
+    height,
+    overflow,
+    insets,
+    startAtEnd,
+    onScroll,
+    children,
+}) {
+    const box = useRef(null);
+    useLayoutEffect(() => {
+        if (startAtEnd) box.current.scrollLeft = overflow;
+    }, [startAtEnd, overflow]);
+
+    return (
+        <div
+            ref={box}
+            role="group"
+            aria-label={label}
+            style={{
+                overflow: 'auto',
+                overflowX: overflow > 0 ? 'auto' : 'hidden',
+                scrollbarWidth: 'thin',
+                scrollPadding: `${insets.top}px ${insets.right}px 0 ${insets.left}px`,
+            }}
+            onScroll={({ currentTarget }) =>
+                onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
+            }
+        >
+            <View style={{ width, height }}>{children}</View>
+        </div>
+    );
+}
+
+const styles = StyleSheet.create({
+    top: { position: 'sticky', top: 0 },
+    left: { position: 'sticky', left: 0 },
+    right: { position: 'sticky', right: 0 },
+});

@@ -1,0 +1,22 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+export const SheetInput = BottomSheetTextInput;
+
+// Not a native Modal: iOS can't show a share or print dialog while one is closing.
+export default function ModalLayer({ onRequestClose, children }) {
+    useEffect(() => Keyboard.dismiss, []);
+    useEffect(() => {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+            onRequestClose();
+            return true;
+        });
+        return () => subscription.remove();
+    }, [onRequestClose]);
+    return (
+        <View aria-modal style={StyleSheet.absoluteFill}>
+            {children}
+        </View>
+    );
+}

@@ -1,0 +1,48 @@
+import { memo, useEffect, useSyncExternalStore } from 'react';
+import { toast as sonner, Toaster } from 'sonner-native';
+import { useOverlays } from '../../context/OverlayContext';
+import SheetFrame from './SheetFrame';
+import ToastCard from './ToastCard';
+
+const ABOVE_THE_FOOTER = 84;
+const GLANCE_MS = 2000;
+const DECIDE_MS = 7000;
+
+function show({ message, failed, onUndo }) {
+    function undo() {
+        sonner.dismiss();
+        onUndo();
+    }
+    sonner.custom(<ToastCard message={message} failed={failed} onUndo={onUndo && undo} />, {
+        duration: failed || onUndo ? DECIDE_MS : GLANCE_MS,
+    });
+}
+
+const Toasts = memo(function Toasts() {
+    const overlays = useOverlays();
+    const toast = useSyncExternalStore(overlays.subscribe, () => overlays.getState().toast);
+    useEffect(() => {
+        if (toast) show(toast);
+    }, [toast]);
+    // A toast may name a child, so none outlives its account.
+    useEffect(() => () => void sonner.dismiss(), []);
+    return (
+        <Toaster
+            position="bottom-center"
+            offset={ABOVE_THE_FOOTER}
+            visibleToasts={1}
+            swipeToDismissDirection="left"
+        />
+    );
+});
+
+export default function OverlayHost() {
+    const overlays = useOverlays();
+    const { sheet, sheetKey } = useSyncExternalStore(overlays.subscribe, overlays.getState);
+    return (
+        <>
+            <Toasts />
+            {sheet && <SheetFrame key={sheetKey}>{sheet}</SheetFrame>}
+        </>
+    );
+}

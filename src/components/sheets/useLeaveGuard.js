@@ -1,0 +1,39 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import { useOverlays } from '../../context/OverlayContext';
+import ConfirmSheet from './ConfirmSheet';
+
+/** Asks before a screen with `unsaved` work is left. Returns `leave`, which goes back, or runs `go`, without asking. */
+export function useLeaveGuard(unsaved) {
+    const navigation = useNavigation();
+    const { openSheet } = useOverlays();
+    const allowed = useRef(false);
+
+    usePreventRemove(unsaved, ({ data }) => {
+        const proceed = () => navigation.dispatch(data.action);
+        if (allowed.current) proceed();
+        else
+            openSheet(
+                <ConfirmSheet
+                    title="Leave without saving?"
+                    message="What you entered here will be lost."
+                    confirmLabel="Discard"
+                    cancelLabel="Keep editing"
+                    onConfirm={proceed}
+                />,
+            );
+    });
+
+    useEffect(() => {
+        if (!unsaved || Platform.OS !== 'web') return undefined;
+        const ask = (event) => event.preventDefault();
+        window.addEventListener('beforeunload', ask);
+        return () => window.removeEventListener('beforeunload', ask);
+    }, [unsaved]);
+
+    return (go = navigation.goBack) => {
+        allowed.current = true;
+        go();
+    };
+}

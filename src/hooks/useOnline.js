@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from '../context/ServicesContext';
+
+export function useOnline() {
+    const { network } = useServices();
+    return useSyncExternalStore(network.subscribe, network.isOnline);
+}

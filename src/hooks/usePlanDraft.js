@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { planDraftKey } from '../store/changes/lessons';
+import { changedFields } from '../utils/common/values';
+import { startingPlan } from '../utils/lessons/planForm';
+import { useDraft } from './useLocal';
+import { useMoment } from './useNow';
+import { useSchedule } from './useRecords';
+import { useStableCallback } from './useStableCallback';
+
+/**
+ * A plan as the editor shows it: what is saved, with the draft's changes on top. The draft is
+ * { base, plan, started, suggested }, and `update(fields, { run, ...flags })` changes it.
+ */
+export function usePlanDraft({ planId, courseId, date, start }) {
+    const schedule = useSchedule(courseId);
+    const moment = useMoment();
+    const saved = schedule.plans.find(({ id }) => id === planId);
+    const [blank] = useState(() => saved ?? startingPlan(schedule, { date, start }, moment));
+    const { draft, change, ...history } = useDraft(planDraftKey({ id: planId, courseId }));
+
+    const base = saved ?? draft?.base ?? blank;
+    const shown = (current) => (current ? { ...base, ...changedFields(current.base, current.plan) } : base);
+    const update = useStableCallback((fields, { run, ...flags } = {}) =>
+        change((current) => ({ ...current, ...flags, base, plan: { ...shown(current), ...fields } }), run),
+    );
+
+    return {
+        ...history,
+        saved,
+        base,
+        update,
+        plan: shown(draft),
+        unsaved: Boolean(draft),
+        started: Boolean(base.id || draft?.started),
+        suggested: Boolean(draft?.suggested),
+        discard: () => change(() => undefined),
+    };
+}

@@ -1,0 +1,83 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import {
+    getRecordingPermissionsAsync,
+    RecordingPresets,
+    requestRecordingPermissionsAsync,
+    setAudioModeAsync,
+    useAudioRecorder,
+} from 'expo-audio';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { LIMITS } from '../config/limits';
+import { useServices } from '../context/ServicesContext';
+import { useStableCallback } from './useStableCallback';
+
+const SHORTEST_MS = 400;
+
+// Phones record MP4 with this preset. A browser picks its own format, and says which on the blob.
+const mimeTypeOf = async (uri) =>
+    Platform.OS === 'web' ? (await (await fetch(uri)).blob()).type.split(';')[0] : 'audio/mp4';
+
+/** Hold-to-record. `onRecorded` gets { base64, mimeType }. `state` is idle, recording, tooShort, failed or denied. */
+export function useRecorder(onRecorded) {
+    const { files, onForeground } = useServices();
+    // The low preset gives Android a format that transcription servers refuse.
+    const recorder = useAudioRecorder(RecordingPresets.HIGH_QUALITY);
+    const [state, setState] = useState('idle');
+    const take = useRef(null);
+
+    async function begin(current) {
+        if (!(await requestRecordingPermissionsAsync()).granted) return setState('denied');
+        // The permission prompt takes the finger off the button.
+        if (take.current !== current) return undefined;
+        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        await recorder.prepareToRecordAsync();
+        recorder.record();
+        setState('recording');
+        return Date.now();
+    }
+
+    async function finish(startedAt, send) {
+        await recorder.stop();
+        const { uri } = recorder;
+        try {
+            // Left in recording mode, iOS would speak the reply through the earpiece.
+            await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+            const longEnough = Date.now() - startedAt >= SHORTEST_MS;
+            setState(longEnough ? 'idle' : 'tooShort');
+            if (longEnough && send)
+                onRecorded({ base64: toBase64(await files.readUri(uri)), mimeType: await mimeTypeOf(uri) });
+        } finally {
+            await files.discard(uri);
+        }
+    }
+
+    const stop = useStableCallback(async (send = true) => {
+        const current = take.current;
+        take.current = null;
+        clearTimeout(current?.limit);
+        const startedAt = await current?.started;
+        if (startedAt) await finish(startedAt, send).catch(() => setState('failed'));
+    });
+
+    function start() {
+        if (take.current) return;
+        const current = { limit: setTimeout(() => stop(), LIMITS.recordingSeconds * 1000) };
+        take.current = current;
+        current.started = begin(current).catch(() => setState('failed'));
+    }
+
+    useEffect(() => () => void stop(false), [stop]);
+    // She may have allowed the microphone in the settings meanwhile.
+    useEffect(
+        () =>
+            onForeground(
+                () =>
+                    state === 'denied' &&
+                    getRecordingPermissionsAsync().then(({ granted }) => granted && setState('idle')),
+            ),
+        [onForeground, state],
+    );
+
+    return { state, start, stop };
+}
