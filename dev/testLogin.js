@@ -1,0 +1,1 @@
+export const TEST_LOGIN = { email: 'teacher@example.com', password: 'bellbook-dev' };

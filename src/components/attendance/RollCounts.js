@@ -1,0 +1,41 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { STATUSES } from '../../config/choices';
+import { useColors } from '../../context/ThemeContext';
+import { textScale } from '../../services/device';
+import { RADIUS, SPACE } from '../../theme/theme';
+import Stack from '../common/Stack';
+import Text from '../common/Text';
+
+const Count = memo(function Count({ status, count }) {
+    const colors = useColors();
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={`${count} ${status}`}
+            style={[styles.tile, { flexBasis: 56 * textScale(), backgroundColor: colors[`${status}Tint`] }]}
+        >
+            <Text variant="heading" tone={status} center>
+                {count}
+            </Text>
+            <Text variant="small" tone={status} center>
+                {STATUSES[status]}
+            </Text>
+        </View>
+    );
+});
+
+export default function RollCounts({ counts }) {
+    return (
+        <Stack row wrap gap="sm">
+            {Object.keys(STATUSES).map((status) => (
+                <Count key={status} status={status} count={counts[status]} />
+            ))}
+        </Stack>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { flexGrow: 1, paddingVertical: SPACE.sm - 2, borderRadius: RADIUS.md },
+});

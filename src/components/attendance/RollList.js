@@ -1,0 +1,52 @@
+import { memo, useMemo } from 'react';
+import { useOverlays } from '../../context/OverlayContext';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { tick } from '../../services/haptics';
+import { rollDraftKey } from '../../store/changes/attendance';
+import { cycleMark, setMark } from '../../utils/attendance/rollEdits';
+import { absenceRun } from '../../utils/attendance/studentHistory';
+import CardList from '../common/CardList';
+import MarkSheet from './MarkSheet';
+import RollRow from './RollRow';
+
+/** Each row reads its own mark from the draft, so a tap draws one row again and not the list. */
+export default memo(function RollList({ courseId, date, students, roll, rolls, change, header }) {
+    const { openSheet } = useOverlays();
+    const earlier = useMemo(() => rolls.filter((other) => other.date < date), [rolls, date]);
+
+    const onTap = useStableCallback((student, status) => {
+        tick();
+        change((edits) =>
+            status ? setMark(roll, edits, student.id, { status }) : cycleMark(roll, edits, student.id),
+        );
+    });
+    const onMenu = useStableCallback((student, mark) =>
+        openSheet(
+            <MarkSheet
+                student={student}
+                date={date}
+                mark={mark}
+                submitLabel="Done"
+                onSubmit={(fields) => change((edits) => setMark(roll, edits, student.id, fields))}
+            />,
+        ),
+    );
+
+    return (
+        <CardList
+            header={header}
+            sections={[{ data: students }]}
+            rowsInView={11}
+            renderItem={(student) => (
+                <RollRow
+                    student={student}
+                    roll={roll}
+                    draftKey={rollDraftKey(courseId, date)}
+                    classesAway={absenceRun(earlier, student.id)}
+                    onTap={onTap}
+                    onMenu={onMenu}
+                />
+            )}
+        />
+    );
+});

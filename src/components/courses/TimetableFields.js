@@ -1,0 +1,81 @@
+import { useOverlays } from '../../context/OverlayContext';
+import { shortWeekdayLabel } from '../../utils/common/dateLabels';
+import { shiftDate } from '../../utils/common/dates';
+import { removeAt } from '../../utils/common/lists';
+import { dotted } from '../../utils/common/text';
+import { followingClassTime, slotTimesLabel, toSlots } from '../../utils/timetable/classTimes';
+import { weekLetter } from '../../utils/timetable/meetings';
+import Columns from '../common/Columns';
+import Icon from '../common/Icon';
+import Row from '../common/Row';
+import Section from '../common/Section';
+import Chips from '../fields/Chips';
+import DateField from '../fields/DateField';
+import FieldError from '../fields/FieldError';
+import ClassTimeSheet from './ClassTimeSheet';
+
+export default function TimetableFields({ form: { values, errors, set, field }, today }) {
+    const { openSheet } = useOverlays();
+    const { classTimes, weekAOn = today } = values;
+    const thisWeek = weekLetter({ weekAOn, slots: toSlots(classTimes) }, today);
+
+    function edit(index) {
+        const others = removeAt(classTimes, index);
+        const save = (classTime) =>
+            set({
+                classTimes: [...others.slice(0, index), classTime, ...others.slice(index)],
+                ...(classTime.week && { weekAOn }),
+            });
+        openSheet(
+            <ClassTimeSheet
+                classTime={classTimes[index] ?? followingClassTime(classTimes.at(-1))}
+                others={others}
+                onSave={save}
+                onRemove={classTimes[index] && (() => set({ classTimes: others }))}
+            />,
+        );
+    }
+
+    return (
+        <>
+            <Section title="Timetable">
+                {classTimes.map((classTime, index) => (
+                    <Row
+                        key={index}
+                        title={classTime.weekdays.map(shortWeekdayLabel).join(', ')}
+                        subtitle={dotted(
+                            slotTimesLabel(classTime),
+                            classTime.label,
+                            classTime.week && `Week ${classTime.week}`,
+                        )}
+                        trailing={<Icon name="edit" tone="soft" size={18} />}
+                        onPress={() => edit(index)}
+                    />
+                ))}
+                <Row
+                    icon="plus"
+                    tone="primary"
+                    title="Add class times"
+                    subtitle={classTimes.length === 0 && 'Without any, the course is on Today every day.'}
+                    onPress={() => edit(classTimes.length)}
+                />
+            </Section>
+            <FieldError message={errors.classTimes} />
+            {classTimes.some(({ week }) => week) && (
+                <Chips
+                    label="This week is"
+                    options={[
+                        ['A', 'Week A'],
+                        ['B', 'Week B'],
+                    ]}
+                    value={thisWeek}
+                    onChange={(letter) => set({ weekAOn: shiftDate(today, letter === 'A' ? 0 : 7) })}
+                />
+            )}
+            <Columns>
+                <DateField optional label="First day" {...field('startsOn')} />
+                <DateField optional label="Last day" {...field('endsOn')} />
+            </Columns>
+        </>
+    );
+}

@@ -1,0 +1,122 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useOpen } from '../../hooks/useOpen';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { saveRecord } from '../../store/edit';
+import { messageOf } from '../../utils/common/errors';
+import { fullName, withSharedShortNames } from '../../utils/common/names';
+import { averageLabel } from '../../utils/grades/averages';
+import { scoreProblem } from '../../utils/grades/evaluation';
+import Text from '../common/Text';
+import Touchable from '../common/Touchable';
+import Grid from '../grid/Grid';
+import NameCell from '../grid/NameCell';
+import ScoreCell from './ScoreCell';
+
+export default function GradeGrid({ page, scale, students, onEditAssessment, onRejection }) {
+    const dispatch = useDispatch();
+    const open = useOpen();
+    const [inputs] = useState(() => new Map());
+    const namesakes = useMemo(() => withSharedShortNames(students), [students]);
+
+    // Resolves to whether the cell should let go of what was typed: a failed write keeps it for another try.
+    const commit = useStableCallback(async (student, assessment, score, typed) => {
+        const problem = scoreProblem(score, scale);
+        onRejection(problem && `“${typed}” wasn’t saved for ${fullName(student)}. ${problem}.`);
+        if (problem) return true;
+        try {
+            await dispatch(
+                saveRecord('grades', undefined, {
+                    courseId: student.courseId,
+                    assessmentId: assessment.id,
+                    studentId: student.id,
+                    score,
+                }),
+            );
+            return true;
+        } catch (error) {
+            onRejection(messageOf(error));
+            return false;
+        }
+    });
+
+    const moveDown = useStableCallback((student, assessment) => {
+        const below = inputs.get(`${assessment.id} ${students[students.indexOf(student) + 1]?.id}`);
+        if (below) below.focus();
+        else inputs.get(`${assessment.id} ${student.id}`).blur();
+    });
+
+    const heading = (assessment) => (
+        <Touchable
+            aria-label={`Edit ${assessment.name}`}
+            onPress={() => onEditAssessment(assessment)}
+            style={styles.heading}
+        >
+            <Text variant="tinyStrong" center numberOfLines={2}>
+                {assessment.name}
+            </Text>
+            <Text variant="tiny" tone="soft" center numberOfLines={1}>
+                {page.categories.find(({ id }) => id === assessment.categoryId).name}
+            </Text>
+        </Touchable>
+    );
+
+    function average(student) {
+        const value = page.averageOf(student.id);
+        return (
+            <Text
+                variant="smallStrong"
+                tone={value < scale.passMark ? 'absent' : 'text'}
+                center
+                testID={`Average of ${fullName(student)}`}
+            >
+                {averageLabel(value)}
+            </Text>
+        );
+    }
+
+    return (
+        <Grid
+            label="Gradebook"
+            startAtEnd
+            headingHeight={60}
+            rows={students}
+            rowKey={({ id }) => id}
+            columns={page.assessments}
+            columnKey={({ id }) => id}
+            lead={{
+                width: 80,
+                render: (student) => (
+                    <NameCell student={student} spelledOut={namesakes.has(student)} onOpen={open.student} />
+                ),
+            }}
+            cell={{
+                width: 68,
+                heading,
+                render: (student, assessment) => (
+                    <ScoreCell
+                        student={student}
+                        assessment={assessment}
+                        score={page.scoreOf(assessment.id, student.id)}
+                        scale={scale}
+                        inputs={inputs}
+                        onCommit={commit}
+                        onEnter={moveDown}
+                    />
+                ),
+            }}
+            total={{
+                width: 60,
+                heading: (
+                    <Text variant="tiny" tone="soft" center>
+                        Average
+                    </Text>
+                ),
+                render: average,
+            }}
+        />
+    );
+}
+
+const styles = StyleSheet.create({ heading: { flex: 1, justifyContent: 'center', paddingHorizontal: 2 } });

@@ -1,0 +1,61 @@
+import { memo, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { fullName } from '../../utils/common/names';
+import { parseNumber } from '../../utils/common/values';
+import { scoreProblem } from '../../utils/grades/evaluation';
+import Input from '../fields/Input';
+
+export default memo(function ScoreCell({ student, assessment, score, scale, inputs, onCommit, onEnter }) {
+    const styles = useStyles();
+    const [typed, setTyped] = useState(null);
+    const input = useRef(null);
+    const key = `${assessment.id} ${student.id}`;
+
+    const commit = useStableCallback(async () => {
+        if (typed !== null && (await onCommit(student, assessment, parseNumber(typed), typed)))
+            setTyped((now) => (now === typed ? null : now));
+    });
+
+    // A score is also kept when its cell scrolls out of the grid or the app is put away.
+    useEffect(() => {
+        inputs.set(key, input.current);
+        return () => {
+            inputs.delete(key);
+            commit();
+        };
+    }, [inputs, key, commit]);
+    const editing = typed !== null;
+    useEffect(() => {
+        const subscription = editing ? AppState.addEventListener('change', commit) : undefined;
+        return () => subscription?.remove();
+    }, [editing, commit]);
+
+    // Moving on commits, through the blur. A refused score keeps the focus here instead.
+    const submit = () => (scoreProblem(parseNumber(typed), scale) ? commit() : onEnter(student, assessment));
+
+    return (
+        <Input
+            ref={input}
+            label={`${fullName(student)}, ${assessment.name}`}
+            // The decimal pad has no minus sign.
+            inputMode={scale.min < 0 ? 'text' : 'decimal'}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            selectTextOnFocus
+            placeholder="·"
+            value={typed ?? String(score ?? '')}
+            onChange={setTyped}
+            onBlur={commit}
+            onSubmitEditing={submit}
+            style={[styles.cell, !editing && score < scale.passMark && styles.failing]}
+        />
+    );
+});
+
+const useStyles = themedStyles((colors) => ({
+    cell: { flex: 1, minHeight: 0, paddingVertical: 0, textAlign: 'center', outlineOffset: -2 },
+    failing: { color: colors.absent },
+}));

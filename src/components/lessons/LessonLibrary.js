@@ -1,0 +1,62 @@
+import { memo, useMemo } from 'react';
+import { useOverlays } from '../../context/OverlayContext';
+import { useToday } from '../../hooks/useNow';
+import { dotted } from '../../utils/common/text';
+import { courseTitle } from '../../utils/courses/courses';
+import { groupByUnit, searchPlans } from '../../utils/lessons/library';
+import { whenLabel } from '../../utils/lessons/planForm';
+import Button from '../common/Button';
+import CardList from '../common/CardList';
+import EmptyState from '../common/EmptyState';
+import CopySheet from './CopySheet';
+import LessonRow from './LessonRow';
+import { useLessonMenu } from './useLessonMenu';
+
+/** The schedules' lessons that match `query`, by unit. */
+export default memo(function LessonLibrary({ schedules, query }) {
+    const { openSheet } = useOverlays();
+    const openMenu = useLessonMenu();
+    const today = useToday();
+    const units = useMemo(() => groupByUnit(schedules.flatMap(({ plans }) => plans)), [schedules]);
+    const courseOf = (courseId) => schedules.find(({ course }) => course?.id === courseId).course;
+
+    const sections = units.map(({ key, courseId, unit, plans }) => ({
+        key,
+        title: dotted(schedules.length > 1 && courseId && courseTitle(courseOf(courseId)), unit ?? 'No unit'),
+        action: unit && (
+            <Button
+                variant="link"
+                label="Copy unit"
+                aria-label={`Copy unit ${unit}`}
+                onPress={() => openSheet(<CopySheet plans={plans} name={unit} />)}
+            />
+        ),
+        data: searchPlans(plans, query),
+    }));
+    const nothing =
+        units.length === 0 ? (
+            <EmptyState
+                icon="book"
+                title="No lessons yet"
+                message="Tap New lesson, type a topic, and start from a suggestion, a template or a blank page."
+            />
+        ) : (
+            <EmptyState icon="search" title="No lesson has those words" />
+        );
+
+    return (
+        <CardList
+            header={sections.every(({ data }) => data.length === 0) && nothing}
+            sections={sections}
+            rowsInView={11}
+            renderItem={(plan) => (
+                <LessonRow
+                    plan={plan}
+                    course={courseOf(plan.courseId)}
+                    detail={whenLabel(plan, today)}
+                    onMenu={openMenu}
+                />
+            )}
+        />
+    );
+});

@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { createOverlays, OverlayContext } from '../context/OverlayContext';
+import { useServices } from '../context/ServicesContext';
+import { useColors } from '../context/ThemeContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { loadActiveCourses } from '../store/preload';
+import AppTabs from './AppTabs';
+import { loadLaterParts, useLaterParts } from './later';
+import LaterScreen from './LaterScreen';
+import { LINKING, PUSHED } from './routes';
+import { screenLayout } from './screenLayout';
+
+const Stack = createStackNavigator();
+const DOCUMENT_TITLE = {
+    formatter: (options, route) => `${options?.title ?? route?.name ?? 'Today'} · Bellbook`,
+};
+const AFTER_FIRST_FRAME_MS = 60;
+
+function Overlays() {
+    const Host = useLaterParts()?.OverlayHost;
+    return Host ? <Host /> : null;
+}
+
+/** Once Today is showing, brings in what was left out to open it quickly. A step that fails runs again on reconnecting. */
+function useWarmUp() {
+    const { session, network, onForeground } = useServices();
+    const dispatch = useDispatch();
+    useEffect(() => {
+        async function warmUp() {
+            const [{ value: parts }] = await Promise.allSettled([
+                loadLaterParts(),
+                dispatch(loadActiveCourses()),
+                session.connect(),
+            ]);
+            // A phone has these on disk. A browser must fetch them while it still can.
+            if (Platform.OS === 'web')
+                await Promise.allSettled([parts?.loadWorkbookReader(), parts?.loadDeckBuilder()]);
+        }
+        const timer = setTimeout(warmUp, AFTER_FIRST_FRAME_MS);
+        const stops = [network.subscribe(warmUp), onForeground(warmUp), () => clearTimeout(timer)];
+        return () => stops.forEach((stop) => stop());
+    }, [dispatch, network, onForeground, session]);
+}
+
+export default function RootNavigator() {
+    const colors = useColors();
+    const [overlays] = useState(createOverlays);
+    const theme = useMemo(
+        () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+        [colors],
+    );
+    const screenOptions = {
+        headerShown: false,
+        cardStyle: { flex: 1 },
+        ...(useReducedMotion() && { animation: 'none' }),
+    };
+    useWarmUp();
+
+    return (
+        <OverlayContext value={overlays}>
+            <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE}>
+                <Stack.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
+                    <Stack.Screen name="Tabs" component={AppTabs} />
+                    {Object.entries(PUSHED).map(([name, { title }]) => (
+                        <Stack.Screen key={name} name={name} component={LaterScreen} options={{ title }} />
+                    ))}
+                </Stack.Navigator>
+                <Overlays />
+            </NavigationContainer>
+        </OverlayContext>
+    );
+}

@@ -1,0 +1,153 @@
+import { useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import DateStepper from '../../components/attendance/DateStepper';
+import RollCounts from '../../components/attendance/RollCounts';
+import RollList from '../../components/attendance/RollList';
+import { useRollMenu } from '../../components/attendance/useRollMenu';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import IconButton from '../../components/common/IconButton';
+import Notice from '../../components/common/Notice';
+import Screen from '../../components/common/Screen';
+import SearchField from '../../components/fields/SearchField';
+import NoStudents from '../../components/students/NoStudents';
+import { useOverlays } from '../../context/OverlayContext';
+import { useAction } from '../../hooks/useAction';
+import { useLayout } from '../../hooks/useLayout';
+import { useToday } from '../../hooks/useNow';
+import { useRollDraft } from '../../hooks/useRollDraft';
+import { confirmSaved } from '../../services/haptics';
+import { saveRoll } from '../../store/changes/attendance';
+import { liveCounts } from '../../utils/attendance/rollEdits';
+import { fullName } from '../../utils/common/names';
+import { foldText } from '../../utils/common/text';
+import { courseTitle } from '../../utils/courses/courses';
+
+function DayRoll({ course, date, navigation }) {
+    const dispatch = useDispatch();
+    const { toast } = useOverlays();
+    const { cramped } = useLayout();
+    const today = useToday();
+    const sheet = useRollDraft(course.id, date);
+    const { roll, edits, everyone, students } = sheet;
+    const openMenu = useRollMenu(sheet, navigation.goBack);
+    const [query, setQuery] = useState(null);
+    const shown = useMemo(
+        () =>
+            query
+                ? students.filter((student) => foldText(fullName(student)).includes(foldText(query.trim())))
+                : students,
+        [students, query],
+    );
+
+    const saving = useAction(async () => {
+        await dispatch(saveRoll(course.id, date, edits));
+        confirmSaved();
+        toast('Attendance saved');
+        if (sheet.clearIfUnchanged()) navigation.goBack();
+    });
+
+    const stepper = useMemo(
+        () => (
+            <DateStepper
+                date={date}
+                today={today}
+                onChange={(next) => navigation.setParams({ date: next })}
+            />
+        ),
+        [date, today, navigation],
+    );
+    const searching = query !== null;
+    const actions = useMemo(
+        () => (
+            <>
+                <IconButton
+                    icon={searching ? 'close' : 'search'}
+                    label={searching ? 'Close search' : 'Search'}
+                    onPress={() => setQuery(searching ? null : '')}
+                />
+                <IconButton icon="menu" label="Roll menu" onPress={openMenu} />
+            </>
+        ),
+        [searching, openMenu],
+    );
+    const frame = {
+        title: courseTitle(course),
+        subtitle: `Attendance${(sheet.unsaved && ' · Not saved') || (roll ? ' · Saved' : '')}`,
+    };
+
+    if (everyone.length === 0)
+        return (
+            <Screen {...frame}>
+                <NoStudents course={course} />
+            </Screen>
+        );
+    if (date > today)
+        return (
+            <Screen {...frame} top={stepper}>
+                <EmptyState
+                    icon="calendarClock"
+                    title="That day hasn’t come yet"
+                    message="A roll can be taken for today or an earlier day."
+                />
+            </Screen>
+        );
+
+    const summary = (
+        <>
+            {stepper}
+            <RollCounts counts={liveCounts(roll, edits, students)} />
+        </>
+    );
+    const note = edits.note ?? roll?.session.note;
+    const header = (cramped || note || shown.length === 0) && (
+        <>
+            {cramped && summary}
+            <Notice tone="soft" icon="file" message={note} />
+            {shown.length === 0 && (
+                <EmptyState
+                    icon="search"
+                    title={query ? 'Nobody by that name' : 'Nobody was enrolled on this day'}
+                />
+            )}
+        </>
+    );
+    const footer = (
+        <>
+            <Button variant="tint" icon="undo" label="Undo" disabled={!sheet.canUndo} onPress={sheet.undo} />
+            <Button grow label="Save attendance" disabled={students.length === 0} onPress={saving.run} />
+        </>
+    );
+
+    return (
+        <Screen
+            list
+            {...frame}
+            actions={actions}
+            top={
+                searching ? (
+                    <SearchField autoFocus label="Search students" value={query} onChange={setQuery} />
+                ) : (
+                    !cramped && summary
+                )
+            }
+            footer={footer}
+            error={saving.error}
+        >
+            <RollList
+                courseId={course.id}
+                date={date}
+                students={shown}
+                roll={roll}
+                rolls={sheet.rolls}
+                change={sheet.change}
+                header={header}
+            />
+        </Screen>
+    );
+}
+
+/** Keyed by the date, since each day has its own draft and its own Undo. */
+export default function RollScreen({ course, params: { date }, navigation }) {
+    return <DayRoll key={`${course.id} ${date}`} course={course} date={date} navigation={navigation} />;
+}
