@@ -10,6 +10,7 @@ const UNCOMPILED = [
     '@reduxjs',
     'immer',
     'lucide-react-native',
+    'pptxgenjs',
     'react-redux',
     'sonner-native',
     'standard-navigation',
@@ -41,6 +42,7 @@ module.exports = {
     projects: [
         inNode('unit', ['<rootDir>/{src,functions,dev,scripts}/**/__tests__/**/*.test.js']),
         inNode('emulator', ['<rootDir>/test/{rules,sync,functions}/**/*.test.js']),
+        inNode('bundles', ['<rootDir>/test/bundles/*.test.js']),
         onPhone('ios'),
         onPhone('android'),
     ],

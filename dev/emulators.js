@@ -21,7 +21,7 @@ function configFor({ app, websocket, ...ports }, host) {
 }
 
 /** Starts Auth, Firestore and Functions, and resolves to { stop, exited }. With `dataFolder`, accounts outlast a restart. */
-export async function startEmulators({ name, ports, host = '127.0.0.1', dataFolder }) {
+export async function startEmulators({ name, ports, host = '127.0.0.1', dataFolder, env }) {
     await checkPrerequisites(ports);
     // The CLI takes paths only below its config file, so the file has to be in the root.
     const config = `.firebase.${name}.json`;
@@ -53,6 +53,7 @@ export async function startEmulators({ name, ports, host = '127.0.0.1', dataFold
             stdio: ['ignore', 'pipe', 'pipe'],
             env: {
                 ...process.env,
+                ...env,
                 METADATA_SERVER_DETECTION: 'none',
                 FUNCTIONS_DISCOVERY_TIMEOUT: '60',
                 NO_UPDATE_NOTIFIER: '1',

@@ -1,5 +1,5 @@
 import { ENTITIES } from '../../src/config/entities';
-import { shiftDate, toLocalDate } from '../../src/utils/common/dates';
+import { dateOf, shiftDate, toLocalDate } from '../../src/utils/common/dates';
 import { fieldsOf } from '../../src/utils/records/fields';
 
 /** A small seeded generator, so that the same seed gives the same school. */
@@ -22,7 +22,8 @@ export function seededRandom(seed) {
 export function createRecordMaker({ uid, seed, today }) {
     const random = seededRandom(seed);
     const records = [];
-    const updatedAt = toLocalDate(shiftDate(today, -2)).getTime();
+    // By the real clock, whatever day the records pretend it is, since the server refuses stamps from the future.
+    const updatedAt = toLocalDate(shiftDate(dateOf(Date.now()), -2)).getTime();
 
     function add(entity, fields) {
         const record = {

@@ -1,4 +1,5 @@
 import { ENTITIES } from '../config/entities';
+import { comparePlain } from '../utils/common/text';
 import { fieldsOf } from '../utils/records/fields';
 import { selectRecords } from './records';
 import { selectCourses } from './selectors';
@@ -17,11 +18,13 @@ export const exportRecords =
 
         const records = {};
         for (const [entity, { links = {} }] of Object.entries(ENTITIES)) {
-            records[entity] = allOf(entity).map((record) => ({
-                id: record.id,
-                ...fieldsOf(entity, record),
-                updatedAt: record.updatedAt,
-            }));
+            records[entity] = allOf(entity)
+                .map((record) => ({
+                    id: record.id,
+                    ...fieldsOf(entity, record),
+                    updatedAt: record.updatedAt,
+                }))
+                .sort((a, b) => comparePlain(a.id, b.id));
             for (const [field, target] of Object.entries(links)) {
                 const liveIds = new Set(allOf(target).map(({ id }) => id));
                 for (const record of records[entity]) if (!liveIds.has(record[field])) delete record[field];

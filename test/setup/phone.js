@@ -1,1 +1,29 @@
 import 'react-native-gesture-handler/jestSetup';
+
+// The libraries' own mocks, where they ship one.
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+
+jest.mock('expo-audio', () => {
+    const recorder = {
+        uri: 'file:///cache/speech.m4a',
+        prepareToRecordAsync: jest.fn(),
+        record: jest.fn(),
+        stop: jest.fn(),
+    };
+    return {
+        RecordingPresets: {},
+        useAudioRecorder: () => recorder,
+        requestRecordingPermissionsAsync: jest.fn(),
+        setAudioModeAsync: jest.fn(),
+    };
+});
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));

@@ -1,4 +1,4 @@
 import fc from 'fast-check';
+import { SEED } from '../support/effort';
 
-// A fixed seed keeps a failure repeatable; TEST_SEED explores other cases.
-fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 20270108) });
+fc.configureGlobal({ seed: SEED });

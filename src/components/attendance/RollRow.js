@@ -4,7 +4,7 @@ import { STATUSES } from '../../config/choices';
 import { isAway } from '../../utils/attendance/rate';
 import { markDetail, markOf, NO_EDITS } from '../../utils/attendance/rollEdits';
 import { fullName } from '../../utils/common/names';
-import { dotted } from '../../utils/common/text';
+import { countLabel, dotted } from '../../utils/common/text';
 import Avatar from '../common/Avatar';
 import IconButton from '../common/IconButton';
 import Row from '../common/Row';
@@ -16,7 +16,9 @@ export default memo(function RollRow({ student, roll, draftKey, classesAway, onT
     const signingIn = useSelector((state) => Boolean(state.local[draftKey]?.signingIn));
     const name = fullName(student);
     // Either way there is a line, so that a tap never moves the rows under her thumb.
-    const run = isAway(mark.status) ? `${classesAway + 1} in a row` : `Back after ${classesAway} away`;
+    const run = isAway(mark.status)
+        ? `Away ${classesAway + 1} in a row`
+        : `Back after ${countLabel(classesAway, 'absence')}`;
     const detail = dotted(markDetail(mark), classesAway > 0 && run);
     const action = (
         <>

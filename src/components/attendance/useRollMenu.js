@@ -35,7 +35,12 @@ export function useRollMenu(
                 onSubmit={(values, changes) => change((current) => ({ ...current, ...changes }))}
             >
                 {({ field }) => (
-                    <TextField multiline label="Note" placeholder="Fire drill at ten" {...field('note')} />
+                    <TextField
+                        multiline
+                        label="Note"
+                        placeholder="e.g. Fire drill at ten"
+                        {...field('note')}
+                    />
                 )}
             </FormSheet>,
         );

@@ -21,7 +21,7 @@ export default function Stack({ gap = 'md', row, wrap, top, fill, style, ...rest
 const styles = StyleSheet.create({
     ...Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
     row: { flexDirection: 'row', alignItems: 'center' },
-    wrap: { flexWrap: 'wrap' },
+    wrap: { flexWrap: 'wrap', alignContent: 'center' },
     top: { alignItems: 'flex-start' },
     fill: { flex: 1 },
 });

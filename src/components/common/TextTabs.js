@@ -5,6 +5,8 @@ import { SPACE, TOUCH } from '../../theme/theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const FIT_ON_A_PHONE = 5;
+
 /** `options` maps each value to its label. */
 export default function TextTabs({ options, value, onChange }) {
     const styles = useStyles();
@@ -18,7 +20,10 @@ export default function TextTabs({ options, value, onChange }) {
             role="tablist"
             showsHorizontalScrollIndicator={false}
             style={styles.bar}
-            contentContainerStyle={styles.tabs}
+            contentContainerStyle={[
+                styles.tabs,
+                Object.keys(options).length > FIT_ON_A_PHONE && styles.crowded,
+            ]}
         >
             {Object.entries(options).map(([option, label]) => {
                 const selected = option === value;
@@ -42,8 +47,10 @@ export default function TextTabs({ options, value, onChange }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-    bar: { flexGrow: 0, borderBottomWidth: 1, borderBottomColor: colors.line },
-    tabs: { gap: SPACE.lg - 1 },
+    bar: { flexGrow: 0, marginHorizontal: -SPACE.edge, borderBottomWidth: 1, borderBottomColor: colors.line },
+    tabs: { gap: SPACE.lg - 1, paddingHorizontal: SPACE.edge },
+    // Closer together, so that the last one shows at the edge and invites a scroll.
+    crowded: { gap: 10 },
     tab: {
         minHeight: TOUCH,
         minWidth: TOUCH,

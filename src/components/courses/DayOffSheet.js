@@ -41,7 +41,7 @@ export default function DayOffSheet({ dayOff, date }) {
         >
             {({ field, set, values }) => (
                 <>
-                    <TextField label="Name" placeholder="Half term" {...field('label')} />
+                    <TextField label="Name" placeholder="e.g. Half term" {...field('label')} />
                     <Columns>
                         <DateField
                             label="First day"

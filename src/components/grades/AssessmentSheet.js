@@ -44,7 +44,7 @@ export default function AssessmentSheet({ page: { period, categories }, assessme
         >
             {({ field }) => (
                 <>
-                    <TextField label="Name" placeholder="Quiz 1" {...field('name')} />
+                    <TextField label="Name" placeholder="e.g. Quiz 1" {...field('name')} />
                     <Chips
                         label="Category"
                         options={categories.map(({ id, name }) => [id, name])}

@@ -32,7 +32,7 @@ export default function PlanDetails({ plan, update, errors, isNew }) {
         <>
             <TextField
                 label="Topic"
-                placeholder="Equivalent fractions"
+                placeholder="e.g. Equivalent fractions"
                 autoFocus={!plan.topic}
                 {...field('topic')}
             />
@@ -47,7 +47,7 @@ export default function PlanDetails({ plan, update, errors, isNew }) {
                 </Field>
             </Columns>
             <Columns minWidth={120}>
-                <TextField label="Grade level" placeholder="Grade 5" {...field('gradeLevel')} />
+                <TextField label="Grade level" placeholder="e.g. Grade 5" {...field('gradeLevel')} />
                 <TextField number label="Duration in minutes" {...field('durationMin')} />
             </Columns>
             <TextField

@@ -81,7 +81,7 @@ export default function ReviseSheet({ plan, section, onAccept }) {
             </Stack>
             <TextField
                 label="Or in your own words"
-                placeholder="Make it work outdoors"
+                placeholder="e.g. Make it work outdoors"
                 value={words}
                 error={tooLong}
                 onChange={setWords}

@@ -48,10 +48,14 @@ export default function CourseEditScreen({ course, navigation }) {
 
     return (
         <FormScreen title={course ? 'Edit course' : 'New course'} form={form} submitLabel="Save course">
-            <TextField label="Name" placeholder="Maths" autoFocus={!course} {...field('name')} />
+            <TextField label="Name" placeholder="e.g. Maths" autoFocus={!course} {...field('name')} />
             <Columns>
-                <TextField label="Group" placeholder="5A" {...field('group')} />
-                <TextField label="School year" placeholder={today.slice(0, 4)} {...field('schoolYear')} />
+                <TextField label="Group" placeholder="e.g. 5A" {...field('group')} />
+                <TextField
+                    label="School year"
+                    placeholder={`e.g. ${today.slice(0, 4)}`}
+                    {...field('schoolYear')}
+                />
             </Columns>
             <Chips label="Level" options={Object.entries(LEVELS)} {...field('level')} />
             {!course && <StartFromCourse form={form} today={today} />}

@@ -68,7 +68,7 @@ export default function MaterialBrief({ brief, onChange, onSuggestion }) {
             <TextField
                 multiline
                 label="What should it cover?"
-                placeholder="The water cycle, for nine-year-olds"
+                placeholder="e.g. The water cycle, for nine-year-olds"
                 value={prompt}
                 error={tried && problem}
                 onChange={(next) => onChange({ prompt: next })}

@@ -103,7 +103,7 @@ export default function ClassListScreen({ course, params }) {
                 <TextField
                     multiline
                     label="Names, one on each line"
-                    placeholder={'Amara Okafor\nLindqvist, Ben\nHugo de la Cruz'}
+                    placeholder={'For example:\nAmara Okafor\nLindqvist, Ben\nHugo de la Cruz'}
                     hint="Cells copied from a spreadsheet work too. You check every name before it is added."
                     autoCorrect={false}
                     value={pasted}

@@ -1,0 +1,130 @@
+import { MONDAYS_AND_WEDNESDAYS as slots, smallSchool } from '../support/smallSchool';
+import { expect, test } from './fixtures';
+
+const withHistory = smallSchool({ slots }, ({ roll }) => {
+    roll('2026-12-16');
+    roll('2027-01-04', ['absent', 'late']);
+    roll('2027-01-06', ['absent']);
+});
+
+test('a sign-in sheet: mark all absent, Undo, Here, and a late arrival with a note', async ({ t }) => {
+    await t.startWith(withHistory);
+    await t.tap('Take attendance');
+    await t.sees('Back after 2 absences');
+    for (const status of ['Present', 'Absent', 'Late']) await t.tap(`Chloé Martin, ${status}`);
+    const markAllAbsent = async () => {
+        await t.tap('Roll menu');
+        await t.tap(/^Mark all absent/);
+        await expect(t.role('img', '2 absent')).toBeVisible();
+        await expect(t.role('img', '1 excused')).toBeVisible();
+    };
+    await markAllAbsent();
+    await t.tap('Undo');
+    await expect(t.role('img', '2 present')).toBeVisible();
+    await markAllAbsent();
+    await t.tap('Here: Ana Rossi');
+    await t.tap('Search');
+    await t.fill({ 'Search students': 'oka' });
+    await t.doesNotSee('Ana Rossi');
+    await t.tap('More for Ben Okafor');
+    await t.choose('Late');
+    await t.fill({ 'Minutes late': '10', Note: 'bus' });
+    await t.tap('Done');
+    await t.sees('10 min · bus');
+    await t.tap('Save attendance');
+    await t.sees('2 of 3');
+});
+
+test('unsaved taps survive a killed app, and a deleted roll comes back with Undo', async ({ t, page }) => {
+    await t.startWith(smallSchool());
+    await t.tap('Take attendance');
+    await t.tap('Ben Okafor, Present');
+    await t.tap('Back');
+    await t.sees('Not saved');
+    await page.reload();
+    await t.tap('Take attendance');
+    await t.tap('Save attendance');
+    await t.tap('Edit attendance');
+    await t.tap('Roll menu');
+    await t.tap('Delete this roll');
+    await t.sees('Roll deleted');
+    await t.doesNotSee('2 of 3');
+    await t.undoFromToast();
+    await t.sees('2 of 3');
+});
+
+test.describe('in Los Angeles', () => {
+    test.use({ timezoneId: 'America/Los_Angeles' });
+
+    test('an evening roll has the local date, and keeps it past midnight while Today moves on', async ({
+        t,
+        page,
+    }) => {
+        await page.clock.setSystemTime('2027-01-11T17:30:00-08:00');
+        await t.startWith(smallSchool());
+        await t.tap('Take attendance');
+        await expect(page).toHaveURL(/2027-01-11$/);
+        await page.clock.fastForward('07:00:00');
+        await t.sees('Yesterday');
+        await t.tap('Save attendance');
+        await t.sees(/^Tuesday,? 12 January$/);
+        await t.openCourse('Maths 5A', 'Attendance');
+        await expect(t.role('button', /^Yesterday.*3 present/)).toBeVisible();
+    });
+});
+
+test('missed rolls are offered one at a time', async ({ t }) => {
+    await t.startWith(smallSchool({ slots, createdAt: 0, startsOn: '2026-12-30' }));
+    await t.sees(/^No roll for Maths 5A on Wed,? 6 Jan, and 2 more$/);
+    await t.tap('Skip');
+    await t.tap('No class');
+    await t.sees(/30 Dec$/);
+    await t.tap('Take it');
+    await t.tap('Save attendance');
+    await t.sees('Attendance saved');
+    await t.doesNotSee(/^No roll/);
+    await t.openCourse('Maths 5A', 'Attendance');
+    await t.choose('Calendar');
+    await expect(t.role('button', / 4 January, day off/)).toBeVisible();
+    await expect(t.role('button', / 6 January, no roll taken/)).toBeVisible();
+});
+
+test('the register edits a mark, narrows to a month, and is shared and printed', async ({ t }) => {
+    await t.startWith(withHistory);
+    await t.openCourse('Maths 5A', 'Attendance');
+    await t.sees('77.78%');
+    await t.tap(/^This school year/);
+    await t.tap('This month');
+    await t.sees('66.67%');
+    await t.choose('Register');
+    await t.tap(/^Ana Rossi, Monday.*Absent/);
+    await t.choose('Excused');
+    await t.tap('Save mark');
+    await t.sees('Mark saved');
+    await t.tap('Share the register');
+    const csv = String((await t.download(/^Share as CSV/)).bytes).split('\r\n');
+    expect(csv.slice(1)).toEqual([
+        'Rossi,Ana,E,A,0,1,0,1,0',
+        'Okafor,Ben,L,P,1,0,1,0,100',
+        'Martin,Chloé,P,P,2,0,0,0,100',
+    ]);
+    await t.tap('Share the register');
+    expect((await t.print(/^Print January 2027/)).text).toMatch(/Ana Rossi\s*E\s*A/);
+});
+
+test('"which days did my child miss?" takes two taps', async ({ t }) => {
+    await t.startWith(withHistory);
+    await t.tap(/Maths 5A.*3 students/);
+    await t.tap(/^Ana Rossi/);
+    for (const words of [
+        '33.33%',
+        'Missed 2 of 3',
+        '7 classes in a row to reach 80%',
+        'Away for the last 2 classes',
+        /^Wednesday,? 6 January$/,
+    ])
+        await t.sees(words);
+    await t.tap('Attendance report');
+    const { text } = await t.print(/^Print the report/);
+    expect([text.includes('4 Jan 2027'), text.includes('Ben')]).toEqual([true, false]);
+});
