@@ -6,7 +6,7 @@ import TodayScreen from '../screens/today/TodayScreen';
 import AppTabBar from './AppTabBar';
 import LaterScreen from './LaterScreen';
 import { TABS } from './routes';
-import { screenLayout } from './screenLayout';
+import { tabLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator();
 const tabBar = (props) => <AppTabBar {...props} />;
@@ -19,7 +19,7 @@ export default function AppTabs() {
         <Tabs.Navigator
             tabBar={tabBar}
             backBehavior="history"
-            screenLayout={screenLayout}
+            screenLayout={tabLayout}
             screenOptions={{ headerShown: false, tabBarPosition: desk ? 'left' : 'bottom' }}
         >
             {Object.keys(TABS).map((name) => (

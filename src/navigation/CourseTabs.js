@@ -18,7 +18,7 @@ import { currentStudents } from '../utils/attendance/enrolment';
 import { countLabel, dotted } from '../utils/common/text';
 import { courseTitle, keepsDailyLog } from '../utils/courses/courses';
 import { COURSE_TABS } from './routes';
-import { screenLayout } from './screenLayout';
+import { tabLayout } from './screenLayout';
 
 const Tabs = createBottomTabNavigator();
 const SCREENS = {
@@ -79,7 +79,7 @@ export default function CourseTabs({ course, navigation: stack }) {
                 <Tabs.Navigator
                     tabBar={tabBar}
                     backBehavior="none"
-                    screenLayout={screenLayout}
+                    screenLayout={tabLayout}
                     screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
                 >
                     {names.map((name) => (

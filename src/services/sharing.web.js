@@ -12,12 +12,11 @@ export async function shareFile(title, extension, content) {
 
 let frame;
 
-// expo-print would print the app's own screen, so the page is printed from a frame that runs no scripts.
+// expo-print would print the app's own screen, so the page is printed from a frame of its own.
 async function print({ html }) {
     frame?.remove();
     frame = Object.assign(document.createElement('iframe'), {
         title: 'Page to print',
-        sandbox: 'allow-same-origin allow-modals',
         srcdoc: html,
     });
     frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';

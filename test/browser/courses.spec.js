@@ -1,6 +1,6 @@
 import { smallSchool } from '../support/smallSchool';
 import { workbookOf } from '../support/workbook';
-import { expect, test } from './fixtures';
+import { test } from './fixtures';
 
 async function pick(t, button, name, buffer, mimeType = 'application/octet-stream') {
     const [chooser] = await Promise.all([t.page.waitForEvent('filechooser'), t.tap(button)]);

@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Seeing Node's Buffer, the decoder would skip the code that it runs on a phone.
+const { Buffer } = globalThis;
+delete globalThis.Buffer;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = Buffer;
+
 // The libraries' own mocks, where they ship one.
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -12,7 +18,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom
 
 jest.mock('expo-audio', () => {
     const recorder = {
-        uri: 'file:///cache/speech.m4a',
+        uri: `${require('expo-file-system').Paths.cache.uri}speech.m4a`,
         prepareToRecordAsync: jest.fn(),
         record: jest.fn(),
         stop: jest.fn(),
@@ -24,6 +30,13 @@ jest.mock('expo-audio', () => {
         setAudioModeAsync: jest.fn(),
     };
 });
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));

@@ -137,14 +137,12 @@ test('the list, calendar, register, student view and CSV agree on any history', 
                 [...letters].filter((each) => each === letter).length,
             ]),
         );
-    const anyLines = fc
-        .integer({ min: 1, max: 31 })
-        .chain((days) =>
-            fc.array(fc.string({ unit: fc.constantFrom(...'PPALE-'), minLength: days, maxLength: days }), {
-                minLength: 1,
-                maxLength: 8,
-            }),
-        );
+    const anyLines = fc.integer({ min: 1, max: 31 }).chain((days) =>
+        fc.array(fc.string({ unit: fc.constantFrom(...'PPALE-'), minLength: days, maxLength: days }), {
+            minLength: 1,
+            maxLength: 8,
+        }),
+    );
     fc.assert(
         fc.property(anyLines, (lines) => {
             const { rolls, students } = history(lines);
