@@ -10,6 +10,9 @@ import SessionGate from './src/navigation/SessionGate';
 import { FONT_FILES } from './src/theme/fonts';
 import { PALETTES } from './src/theme/palettes';
 
+// One element, so that the fonts arriving doesn't render every screen again.
+const SCREENS = <SessionGate />;
+
 /** `services` is what `withSession` returns. */
 export default function App({ services }) {
     const colors = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
@@ -23,7 +26,7 @@ export default function App({ services }) {
                 <ThemeContext value={colors}>
                     <ServicesContext value={services}>
                         <StatusBar style="auto" />
-                        <CrashGuard>{ready && <SessionGate />}</CrashGuard>
+                        <CrashGuard>{ready && SCREENS}</CrashGuard>
                     </ServicesContext>
                 </ThemeContext>
             </SafeAreaProvider>

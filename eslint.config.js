@@ -40,7 +40,7 @@ module.exports = [
             'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],
             'no-restricted-imports': [
                 'error',
-                { name: 'lucide-react-native', message: 'Import each icon by its own path.' },
+                { name: '@lucide/icons', message: 'Import each icon by its own path.' },
                 { name: 'date-fns', message: 'Import each function by its own path.' },
                 { name: 'react-native', importNames: ['Alert'], message: 'It does nothing in a browser.' },
             ],

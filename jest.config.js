@@ -9,7 +9,7 @@ const UNCOMPILED = [
     '@gorhom',
     '@reduxjs',
     'immer',
-    'lucide-react-native',
+    '@lucide/icons',
     'pptxgenjs',
     'react-redux',
     'sonner-native',

@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { messageOf } from '../utils/common/errors';
+import { useStableCallback } from './useStableCallback';
 
 /** Runs a job once however often it is tapped, and holds its `error` in words for the teacher. */
 export function useAction(job) {
     const running = useRef(false);
     const [state, setState] = useState({});
 
-    async function run(...args) {
+    const run = useStableCallback(async (...args) => {
         if (running.current) return;
         running.current = true;
         setState({ busy: true });
@@ -18,7 +19,7 @@ export function useAction(job) {
         } finally {
             running.current = false;
         }
-    }
+    });
 
     return { ...state, run };
 }

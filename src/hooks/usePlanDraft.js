@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { planDraftKey } from '../store/changes/lessons';
 import { changedFields } from '../utils/common/values';
 import { startingPlan } from '../utils/lessons/planForm';
-import { useDraft } from './useLocal';
+import { useDraft } from './useDraft';
+import { useLocal } from './useLocal';
 import { useMoment } from './useNow';
 import { useSchedule } from './useRecords';
 import { useStableCallback } from './useStableCallback';
@@ -16,7 +17,9 @@ export function usePlanDraft({ planId, courseId, date, start }) {
     const moment = useMoment();
     const saved = schedule.plans.find(({ id }) => id === planId);
     const [blank] = useState(() => saved ?? startingPlan(schedule, { date, start }, moment));
-    const { draft, change, ...history } = useDraft(planDraftKey({ id: planId, courseId }));
+    const key = planDraftKey({ id: planId, courseId });
+    const [draft] = useLocal(key);
+    const { change, ...history } = useDraft(key);
 
     const base = saved ?? draft?.base ?? blank;
     const shown = (current) => (current ? { ...base, ...changedFields(current.base, current.plan) } : base);

@@ -1,4 +1,6 @@
-import { shallowEqual, useSelector } from 'react-redux';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useAccount } from '../context/AccountContext';
 import { selectRecords } from '../store/records';
 import {
@@ -8,12 +10,16 @@ import {
     selectSchedule,
     selectStudents,
 } from '../store/selectors';
+import { useScreenSelector } from './useScreenSelector';
 
 /** `select(state, courseId, range)` for each course. It suspends until the entities' files are loaded. */
 export function usePerCourse(entities, courseIds, select, range) {
     const loading = useAccount().account.loader.load(entities, courseIds, range);
     if (loading) throw loading;
-    return useSelector((state) => courseIds.map((courseId) => select(state, courseId, range)), shallowEqual);
+    const [sameList] = useState(() => lruMemoize((...results) => results));
+    return useScreenSelector((state) =>
+        sameList(...courseIds.map((courseId) => select(state, courseId, range))),
+    );
 }
 
 export const useRecords = (entity, courseId, range) =>

@@ -1,29 +1,46 @@
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { rollDraftKey } from '../store/changes/attendance';
 import { hasEdits, NO_EDITS, studentsOnRoll } from '../utils/attendance/rollEdits';
 import { rollOn } from '../utils/attendance/rolls';
-import { useDraft } from './useLocal';
+import { useDraft } from './useDraft';
 import { useRolls, useStudents } from './useRecords';
 import { useStableCallback } from './useStableCallback';
+
+/** One part of a roll's unsaved edits, so that a tap renders only what it changed. */
+export const useRollEdits = (draftKey, pickPart, isEqual) =>
+    useSelector((state) => pickPart(state.local[draftKey] ?? NO_EDITS), isEqual);
 
 /** One day's roll with its unsaved taps. `change` takes a function from edits to edits. */
 export function useRollDraft(courseId, date) {
     const everyone = useStudents(courseId);
     const rolls = useRolls(courseId);
     const roll = rollOn(rolls, date);
-    const { draft, change: changeDraft, ...history } = useDraft(rollDraftKey(courseId, date));
-    const edits = draft ?? NO_EDITS;
+    const draftKey = rollDraftKey(courseId, date);
+    const draft = useDraft(draftKey);
+    const added = useRollEdits(draftKey, (edits) => edits.added);
+    const note = useRollEdits(draftKey, (edits) => edits.note ?? roll?.session.note ?? '');
     const students = useMemo(
-        () => studentsOnRoll(everyone, roll, date, edits.added),
-        [everyone, roll, date, edits.added],
+        () => studentsOnRoll(everyone, roll, date, added),
+        [everyone, roll, date, added],
     );
 
     const change = useStableCallback((update) =>
-        changeDraft((current = NO_EDITS) => {
+        draft.change((current = NO_EDITS) => {
             const next = update(current);
             return hasEdits(next) ? next : undefined;
         }),
     );
 
-    return { ...history, everyone, students, rolls, roll, edits, change, unsaved: Boolean(draft) };
+    return {
+        ...draft,
+        draftKey,
+        everyone,
+        students,
+        rolls,
+        roll,
+        note,
+        change,
+        unsaved: useRollEdits(draftKey, hasEdits),
+    };
 }

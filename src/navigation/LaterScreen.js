@@ -7,14 +7,12 @@ import MissingScreen from '../components/common/MissingScreen';
 import Progress from '../components/common/Progress';
 import { useAction } from '../hooks/useAction';
 import { useCourse, useRecords } from '../hooks/useRecords';
-import { useStableCallback } from '../hooks/useStableCallback';
 import FirstSyncScreen from '../screens/setup/FirstSyncScreen';
 import { isDate } from '../utils/common/dates';
 import { loadLaterParts, useLaterParts } from './later';
 
 function Fetching({ navigation }) {
-    const { run, error } = useAction(loadLaterParts);
-    const fetchParts = useStableCallback(run);
+    const { run: fetchParts, error } = useAction(loadLaterParts);
     useEffect(() => void fetchParts(), [fetchParts]);
     if (!error) return <Progress />;
     return (

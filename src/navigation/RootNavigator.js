@@ -7,6 +7,7 @@ import { createOverlays, OverlayContext } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { useColors } from '../context/ThemeContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { nextPaint } from '../services/nextPaint';
 import { loadActiveCourses } from '../store/preload';
 import AppTabs from './AppTabs';
 import { loadLaterParts, useLaterParts } from './later';
@@ -18,7 +19,6 @@ const Stack = createStackNavigator();
 const DOCUMENT_TITLE = {
     formatter: (options, route) => `${options?.title ?? route?.name ?? 'Today'} · Bellbook`,
 };
-const AFTER_FIRST_FRAME_MS = 60;
 
 function Overlays() {
     const Host = useLaterParts()?.OverlayHost;
@@ -40,8 +40,8 @@ function useWarmUp() {
             if (Platform.OS === 'web')
                 await Promise.allSettled([parts?.loadWorkbookReader(), parts?.loadDeckBuilder()]);
         }
-        const timer = setTimeout(warmUp, AFTER_FIRST_FRAME_MS);
-        const stops = [network.subscribe(warmUp), onForeground(warmUp), () => clearTimeout(timer)];
+        nextPaint().then(warmUp);
+        const stops = [network.subscribe(warmUp), onForeground(warmUp)];
         return () => stops.forEach((stop) => stop());
     }, [dispatch, network, onForeground, session]);
 }

@@ -1,9 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { STATUSES } from '../../config/choices';
 import { useColors } from '../../context/ThemeContext';
+import { useRollEdits } from '../../hooks/useRollDraft';
 import { textScale } from '../../services/device';
 import { RADIUS, SPACE } from '../../theme/theme';
+import { liveCounts } from '../../utils/attendance/rollEdits';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
@@ -26,7 +29,8 @@ const Count = memo(function Count({ status, count }) {
     );
 });
 
-export default function RollCounts({ counts }) {
+export default function RollCounts({ roll, students, draftKey }) {
+    const counts = useRollEdits(draftKey, (edits) => liveCounts(roll, edits, students), shallowEqual);
     return (
         <Stack row wrap gap="sm">
             {Object.keys(STATUSES).map((status) => (

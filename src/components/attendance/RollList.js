@@ -2,15 +2,14 @@ import { memo, useMemo } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { tick } from '../../services/haptics';
-import { rollDraftKey } from '../../store/changes/attendance';
-import { cycleMark, setMark } from '../../utils/attendance/rollEdits';
+import { cycleMark, savedMark, setMark } from '../../utils/attendance/rollEdits';
 import { absenceRun } from '../../utils/attendance/studentHistory';
 import CardList from '../common/CardList';
 import MarkSheet from './MarkSheet';
 import RollRow from './RollRow';
 
 /** Each row reads its own mark from the draft, so a tap draws one row again and not the list. */
-export default memo(function RollList({ courseId, date, students, roll, rolls, change, header }) {
+export default memo(function RollList({ draftKey, date, students, roll, rolls, change, header }) {
     const { openSheet } = useOverlays();
     const earlier = useMemo(() => rolls.filter((other) => other.date < date), [rolls, date]);
 
@@ -40,8 +39,8 @@ export default memo(function RollList({ courseId, date, students, roll, rolls, c
             renderItem={(student) => (
                 <RollRow
                     student={student}
-                    roll={roll}
-                    draftKey={rollDraftKey(courseId, date)}
+                    saved={savedMark(roll, student.id)}
+                    draftKey={draftKey}
                     classesAway={absenceRun(earlier, student.id)}
                     onTap={onTap}
                     onMenu={onMenu}

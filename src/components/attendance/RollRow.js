@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useSelector } from 'react-redux';
 import { STATUSES } from '../../config/choices';
+import { useRollEdits } from '../../hooks/useRollDraft';
 import { isAway } from '../../utils/attendance/rate';
-import { markDetail, markOf, NO_EDITS } from '../../utils/attendance/rollEdits';
+import { markDetail } from '../../utils/attendance/rollEdits';
 import { fullName } from '../../utils/common/names';
 import { countLabel, dotted } from '../../utils/common/text';
 import Avatar from '../common/Avatar';
@@ -11,9 +11,9 @@ import Row from '../common/Row';
 import RowLink from '../common/RowLink';
 import StatusPill from './StatusPill';
 
-export default memo(function RollRow({ student, roll, draftKey, classesAway, onTap, onMenu }) {
-    const mark = useSelector((state) => markOf(roll, state.local[draftKey] ?? NO_EDITS, student.id));
-    const signingIn = useSelector((state) => Boolean(state.local[draftKey]?.signingIn));
+export default memo(function RollRow({ student, saved, draftKey, classesAway, onTap, onMenu }) {
+    const mark = useRollEdits(draftKey, (edits) => edits.marks[student.id]) ?? saved;
+    const signingIn = useRollEdits(draftKey, (edits) => Boolean(edits.signingIn));
     const name = fullName(student);
     // Either way there is a line, so that a tap never moves the rows under her thumb.
     const run = isAway(mark.status)

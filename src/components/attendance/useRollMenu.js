@@ -10,14 +10,10 @@ import FormSheet from '../sheets/FormSheet';
 import MenuSheet from '../sheets/MenuSheet';
 import { useNameOrderItems } from '../students/useNameOrderItems';
 
-export function useRollMenu(
-    { roll, edits, everyone, students, unsaved, change, clearIfUnchanged },
-    onDeleted,
-) {
+export function useRollMenu({ roll, note, everyone, students, unsaved, change, settle }, onDeleted) {
     const { openSheet } = useOverlays();
     const { undoable } = useEdit();
     const orderItems = useNameOrderItems();
-    const note = edits.note ?? roll?.session.note ?? '';
 
     const markEveryone = (status) => () =>
         change((current) => ({
@@ -51,8 +47,7 @@ export function useRollMenu(
     });
 
     async function remove() {
-        await undoable(deleteRoll(roll), 'Roll deleted');
-        clearIfUnchanged();
+        await settle(() => undoable(deleteRoll(roll), 'Roll deleted'));
         onDeleted();
     }
 

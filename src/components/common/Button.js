@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { themedStyles, useColors } from '../../context/ThemeContext';
 import { RADIUS, SPACE, TOUCH } from '../../theme/theme';
@@ -7,7 +8,7 @@ import Touchable from './Touchable';
 
 const TONES = { primary: 'onPrimary', tint: 'primary', danger: 'absent', link: 'primary' };
 
-export default function Button({
+export default memo(function Button({
     label,
     icon,
     variant = 'primary',
@@ -30,7 +31,7 @@ export default function Button({
             </Text>
         </Touchable>
     );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
     button: {

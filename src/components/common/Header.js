@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
@@ -8,7 +9,7 @@ import Stack from './Stack';
 import Text from './Text';
 
 /** A `large` title on a tab; a back button beside a small one on a pushed screen. */
-export default function Header({ title, subtitle, large, actions }) {
+export default memo(function Header({ title, subtitle, large, actions }) {
     const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     const { scale, cramped } = useLayout();
@@ -34,7 +35,7 @@ export default function Header({ title, subtitle, large, actions }) {
             ) : null}
         </Stack>
     );
-}
+});
 
 const styles = StyleSheet.create({
     titles: { flexGrow: 1, flexShrink: 1 },

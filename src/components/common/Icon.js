@@ -1,13 +1,23 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { createElement, memo } from 'react';
 import { useColors } from '../../context/ThemeContext';
 import { ICONS } from './icons';
+import { elementFor } from './svgElements';
+
+const PEN = {
+    fill: 'none',
+    strokeWidth: 1.9,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    style: { flexShrink: 0 },
+};
+const Svg = elementFor('svg');
 
 export default memo(function Icon({ name, tone = 'text', size = 20 }) {
-    const Drawing = ICONS[name];
     return (
-        <Drawing color={useColors()[tone]} size={size} strokeWidth={1.9} style={styles.icon} aria-hidden />
+        <Svg viewBox="0 0 24 24" width={size} height={size} stroke={useColors()[tone]} aria-hidden {...PEN}>
+            {ICONS[name].node.map(([tag, attributes], key) =>
+                createElement(elementFor(tag), { ...attributes, key }),
+            )}
+        </Svg>
     );
 });
-
-const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

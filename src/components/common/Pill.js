@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { RADIUS } from '../../theme/theme';
 import Icon from './Icon';
 import Text from './Text';
 
-export default function Pill({ label, icon, tone = 'soft', bare }) {
+export default memo(function Pill({ label, icon, tone = 'soft', bare }) {
     const colors = useColors();
     return (
         <View style={[styles.pill, !bare && { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -14,7 +15,7 @@ export default function Pill({ label, icon, tone = 'soft', bare }) {
             </Text>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     pill: {

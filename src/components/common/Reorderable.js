@@ -1,9 +1,12 @@
 import { useRef, useState } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { moveItem, removeAt, replaceAt } from '../../utils/common/lists';
 import MenuSheet from '../sheets/MenuSheet';
 import ReorderableRow from './ReorderableRow';
+
+const ROWS_IN_FIRST_FRAME = 3;
 
 // A row is passed once the drag covers half of it.
 function dropIndex(heights, from, distance) {
@@ -20,6 +23,7 @@ function dropIndex(heights, from, distance) {
  */
 export default function Reorderable({ items, noun, Item, itemProps, focusIndex, onChange }) {
     const { openSheet } = useOverlays();
+    const painted = useHasPainted();
     const heights = useRef([]);
     const [drag, setDrag] = useState(null);
 
@@ -50,7 +54,7 @@ export default function Reorderable({ items, noun, Item, itemProps, focusIndex, 
     }
 
     const handlers = { onMeasure, onEdit, onDrag, onMenu };
-    return items.map((item, index) => (
+    return (painted ? items : items.slice(0, ROWS_IN_FIRST_FRAME)).map((item, index) => (
         <ReorderableRow
             key={index}
             index={index}

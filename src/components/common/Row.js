@@ -25,65 +25,61 @@ export default function Row({
 }) {
     const colors = useColors();
     const Main = onPress ? Touchable : View;
+    const barred = course !== undefined;
     // With large text, what is beside the words drops under them rather than squeezing them.
     const flexBasis = LEAST_TEXT_WIDTH * textScale();
-    return (
-        <View style={styles.row}>
-            <Main
-                style={[styles.main, { flexBasis: flexBasis + SPACE.xxl }, action && styles.beforeAction]}
-                onPress={onPress}
-                {...rest}
-            >
-                {course !== undefined && (
-                    <View
-                        style={[
-                            styles.bar,
-                            { backgroundColor: colors.courses[course?.color] ?? colors.line },
-                        ]}
-                    />
-                )}
-                {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
-                <View style={styles.content}>
-                    <View style={[styles.words, { flexBasis }]}>
-                        <Text variant={plain ? 'body' : 'strong'} tone={tone}>
-                            {title}
-                        </Text>
-                        {subtitle ? (
-                            <Text variant="small" tone={subtitleTone}>
-                                {subtitle}
-                            </Text>
-                        ) : null}
-                    </View>
-                    {trailing}
-                </View>
-            </Main>
-            {action ? <View style={styles.action}>{action}</View> : null}
+    const main = (
+        <Main
+            style={[
+                styles.line,
+                styles.main,
+                barred && styles.barred,
+                action && [styles.grow, { flexBasis: flexBasis + SPACE.xxl, paddingRight: 0 }],
+            ]}
+            onPress={onPress}
+            {...rest}
+        >
+            {barred && (
+                <View
+                    style={[styles.bar, { backgroundColor: colors.courses[course?.color] ?? colors.line }]}
+                />
+            )}
+            {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
+            <View style={[styles.grow, { flexBasis }]}>
+                <Text variant={plain ? 'body' : 'strong'} tone={tone}>
+                    {title}
+                </Text>
+                {subtitle ? (
+                    <Text variant="small" tone={subtitleTone}>
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </View>
+            {trailing}
+        </Main>
+    );
+    return action ? (
+        <View style={[styles.line, styles.toEnd]}>
+            {main}
+            {action}
         </View>
+    ) : (
+        main
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
+    toEnd: { justifyContent: 'flex-end' },
     main: {
-        flexGrow: 1,
-        flexShrink: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.md,
+        columnGap: SPACE.md,
+        rowGap: SPACE.xs,
         minHeight: 54,
-        paddingHorizontal: SPACE.lg,
+        paddingLeft: SPACE.lg,
+        paddingRight: SPACE.lg,
         paddingVertical: 9,
     },
-    beforeAction: { paddingRight: 0 },
-    bar: { width: 4, borderRadius: 2, alignSelf: 'stretch' },
-    content: {
-        flex: 1,
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: SPACE.sm,
-        rowGap: SPACE.xs,
-    },
-    words: { flexGrow: 1, flexShrink: 1 },
-    action: { flexDirection: 'row', alignItems: 'center', paddingRight: 2 },
+    grow: { flexGrow: 1, flexShrink: 1 },
+    barred: { paddingLeft: SPACE.xxl },
+    bar: { position: 'absolute', left: SPACE.lg, top: 9, bottom: 9, width: 4, borderRadius: 2 },
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { TYPE } from '../../theme/theme';
@@ -5,7 +6,7 @@ import { TYPE } from '../../theme/theme';
 const TONES = ['text', 'soft', 'primary', 'onPrimary', 'present', 'absent', 'late', 'excused'];
 
 /** `fill` takes the room left in a row. */
-export default function Text({ variant = 'body', tone = 'text', center, fill, style, ...rest }) {
+export default memo(function Text({ variant = 'body', tone = 'text', center, fill, style, ...rest }) {
     const styles = useStyles();
     return (
         <NativeText
@@ -19,7 +20,7 @@ export default function Text({ variant = 'body', tone = 'text', center, fill, st
             {...rest}
         />
     );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
     ...TYPE,

@@ -1,4 +1,6 @@
 import { useDeferredValue, useState } from 'react';
+import { nextPaint } from '../../services/nextPaint';
+import { searchTextOf } from '../../utils/lessons/library';
 import Columns from '../common/Columns';
 import PageWidth from '../common/PageWidth';
 import SearchField from '../fields/SearchField';
@@ -7,11 +9,14 @@ import LessonLibrary from './LessonLibrary';
 /** The list follows the box without holding up the next key. */
 export default function LessonSearch({ schedules, filter }) {
     const [query, setQuery] = useState('');
+    // Done while the keyboard opens, so that the first key is as quick as the rest.
+    const prepare = () =>
+        nextPaint().then(() => schedules.forEach(({ plans }) => plans.forEach(searchTextOf)));
     return (
         <>
             <PageWidth>
                 <Columns gap="sm" minWidth={130}>
-                    <SearchField label="Search lessons" value={query} onChange={setQuery} />
+                    <SearchField label="Search lessons" value={query} onChange={setQuery} onFocus={prepare} />
                     {filter}
                 </Columns>
             </PageWidth>

@@ -1,6 +1,7 @@
 import { memo, useEffect, useSyncExternalStore } from 'react';
 import { toast as sonner, Toaster } from 'sonner-native';
 import { useOverlays } from '../../context/OverlayContext';
+import { nextPaint } from '../../services/nextPaint';
 import SheetFrame from './SheetFrame';
 import ToastCard from './ToastCard';
 
@@ -22,7 +23,8 @@ const Toasts = memo(function Toasts() {
     const overlays = useOverlays();
     const toast = useSyncExternalStore(overlays.subscribe, () => overlays.getState().toast);
     useEffect(() => {
-        if (toast) show(toast);
+        // The change that a toast reports is drawn first.
+        if (toast) nextPaint().then(() => show(toast));
     }, [toast]);
     // A toast may name a child, so none outlives its account.
     useEffect(() => () => void sonner.dismiss(), []);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import DateStepper from '../../components/attendance/DateStepper';
 import RollCounts from '../../components/attendance/RollCounts';
@@ -17,8 +17,9 @@ import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
 import { useRollDraft } from '../../hooks/useRollDraft';
 import { confirmSaved } from '../../services/haptics';
+import { nextPaint } from '../../services/nextPaint';
 import { saveRoll } from '../../store/changes/attendance';
-import { liveCounts } from '../../utils/attendance/rollEdits';
+import { NO_EDITS } from '../../utils/attendance/rollEdits';
 import { fullName } from '../../utils/common/names';
 import { foldText } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
@@ -29,7 +30,8 @@ function DayRoll({ course, date, navigation }) {
     const { cramped } = useLayout();
     const today = useToday();
     const sheet = useRollDraft(course.id, date);
-    const { roll, edits, everyone, students } = sheet;
+    const { roll, note, draftKey, everyone, students } = sheet;
+    const [justSaved, setJustSaved] = useState(false);
     const openMenu = useRollMenu(sheet, navigation.goBack);
     const [query, setQuery] = useState(null);
     const shown = useMemo(
@@ -41,11 +43,18 @@ function DayRoll({ course, date, navigation }) {
     );
 
     const saving = useAction(async () => {
-        await dispatch(saveRoll(course.id, date, edits));
-        confirmSaved();
-        toast('Attendance saved');
-        if (sheet.clearIfUnchanged()) navigation.goBack();
+        setJustSaved(await sheet.settle((edits = NO_EDITS) => dispatch(saveRoll(course.id, date, edits))));
     });
+
+    // Confirmed under her thumb first, since drawing the screen behind takes longer.
+    useEffect(() => {
+        if (!justSaved) return;
+        nextPaint().then(() => {
+            confirmSaved();
+            if (navigation.isFocused()) navigation.goBack();
+            toast('Attendance saved');
+        });
+    }, [justSaved, navigation, toast]);
 
     const stepper = useMemo(
         () => (
@@ -96,10 +105,9 @@ function DayRoll({ course, date, navigation }) {
     const summary = (
         <>
             {stepper}
-            <RollCounts counts={liveCounts(roll, edits, students)} />
+            <RollCounts roll={roll} students={students} draftKey={draftKey} />
         </>
     );
-    const note = edits.note ?? roll?.session.note;
     const header = (cramped || note || shown.length === 0) && (
         <>
             {cramped && summary}
@@ -115,7 +123,13 @@ function DayRoll({ course, date, navigation }) {
     const footer = (
         <>
             <Button variant="tint" icon="undo" label="Undo" disabled={!sheet.canUndo} onPress={sheet.undo} />
-            <Button grow label="Save attendance" disabled={students.length === 0} onPress={saving.run} />
+            <Button
+                grow
+                icon={justSaved && 'check'}
+                label={justSaved ? 'Saved' : 'Save attendance'}
+                disabled={students.length === 0}
+                onPress={saving.run}
+            />
         </>
     );
 
@@ -135,7 +149,7 @@ function DayRoll({ course, date, navigation }) {
             error={saving.error}
         >
             <RollList
-                courseId={course.id}
+                draftKey={draftKey}
                 date={date}
                 students={shown}
                 roll={roll}

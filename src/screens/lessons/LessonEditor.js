@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import SuggestionNote from '../../components/assistant/SuggestionNote';
+import BelowTheFold from '../../components/common/BelowTheFold';
 import Button from '../../components/common/Button';
 import Disclosure from '../../components/common/Disclosure';
 import IconButton from '../../components/common/IconButton';
@@ -26,7 +27,7 @@ import { PlainError } from '../../utils/common/errors';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
 import { checkPlan } from '../../utils/lessons/planCheck';
-import { planProblems, SECTIONS } from '../../utils/lessons/planForm';
+import { planProblems } from '../../utils/lessons/planForm';
 
 export default function LessonEditor({ editing, where, onDone }) {
     const dispatch = useDispatch();
@@ -41,9 +42,8 @@ export default function LessonEditor({ editing, where, onDone }) {
 
     const saving = useAction(async () => {
         if (!valid) throw new PlainError(CHECK_THE_FIELDS);
-        await dispatch(savePlan({ id: where.id, saved, base, plan }));
+        if (await editing.settle(() => dispatch(savePlan({ id: where.id, saved, base, plan })))) onDone();
         toast('Lesson saved');
-        if (editing.clearIfUnchanged()) onDone();
     });
 
     const revise = useStableCallback((section) =>
@@ -85,6 +85,15 @@ export default function LessonEditor({ editing, where, onDone }) {
         [openMenu],
     );
 
+    const sectionOf = (section) => (
+        <PlanSection
+            section={section}
+            items={plan[section]}
+            duration={plan.durationMin}
+            update={update}
+            onRevise={revise}
+        />
+    );
     const footer =
         unsaved || !saved || editing.canUndo ? (
             <>
@@ -117,19 +126,14 @@ export default function LessonEditor({ editing, where, onDone }) {
             <Disclosure title="Topic, class and length" needed={DETAIL_FIELDS.some((name) => problems[name])}>
                 <PlanDetails plan={plan} update={update} errors={saving.error ? problems : {}} />
             </Disclosure>
-            {Object.keys(SECTIONS).map((section) => (
-                <PlanSection
-                    key={section}
-                    section={section}
-                    items={plan[section]}
-                    duration={plan.durationMin}
-                    update={update}
-                    onRevise={revise}
-                />
-            ))}
-            <PlanExtras plan={plan} update={update} problems={problems} />
-            <Notice tone="soft" icon="hint" message={checkPlan(plan).join('\n')} />
-            {saved && <LessonRecord plan={saved} />}
+            {sectionOf('objectives')}
+            {sectionOf('activities')}
+            <BelowTheFold>
+                {sectionOf('resources')}
+                <PlanExtras plan={plan} update={update} problems={problems} />
+                <Notice tone="soft" icon="hint" message={checkPlan(plan).join('\n')} />
+                {saved && <LessonRecord plan={saved} />}
+            </BelowTheFold>
         </Screen>
     );
 }

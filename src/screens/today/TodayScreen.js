@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BelowTheFold from '../../components/common/BelowTheFold';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
@@ -84,21 +85,23 @@ export default function TodayScreen() {
                     ))}
                 </Section>
             )}
-            {recent
-                .filter(({ course }) => keepsDailyLog(course) && isOnDay(course, daysOff, today))
-                .map(({ course }) => (
-                    <UnloggedChildren key={course.id} course={course} today={today} />
-                ))}
-            <UnsavedLessons />
-            <TodayTasks moment={moment} />
-            {recent.length > 0 && (
-                <Button
-                    variant="link"
-                    icon="calendarOff"
-                    label="Mark a day off"
-                    onPress={() => openSheet(<DayOffSheet date={today} />)}
-                />
-            )}
+            <BelowTheFold>
+                {recent
+                    .filter(({ course }) => keepsDailyLog(course) && isOnDay(course, daysOff, today))
+                    .map(({ course }) => (
+                        <UnloggedChildren key={course.id} course={course} today={today} />
+                    ))}
+                <UnsavedLessons />
+                <TodayTasks moment={moment} />
+                {recent.length > 0 && (
+                    <Button
+                        variant="link"
+                        icon="calendarOff"
+                        label="Mark a day off"
+                        onPress={() => openSheet(<DayOffSheet date={today} />)}
+                    />
+                )}
+            </BelowTheFold>
         </Screen>
     );
 }

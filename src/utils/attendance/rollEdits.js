@@ -9,7 +9,7 @@ export const NO_EDITS = { marks: {}, added: [] };
 const PRESENT = { status: 'present' };
 const NEXT_STATUS = { present: 'absent', absent: 'late', late: 'excused', excused: 'present' };
 
-const savedMark = (roll, studentId) => roll?.marks.get(studentId) ?? PRESENT;
+export const savedMark = (roll, studentId) => roll?.marks.get(studentId) ?? PRESENT;
 const sameMark = (a, b) =>
     a.status === b.status && (a.note ?? '') === (b.note ?? '') && a.minutesLate === b.minutesLate;
 

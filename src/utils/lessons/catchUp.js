@@ -1,7 +1,7 @@
 import { hasLeft } from '../attendance/enrolment';
 import { isAway } from '../attendance/rate';
 import { rollOn } from '../attendance/rolls';
-import { listLabel } from '../common/text';
+import { compareText, listLabel } from '../common/text';
 import { plannedSlot } from './pushBack';
 
 const MOST_NAMES = 3;
@@ -38,6 +38,6 @@ export function missedSentence(plan, students) {
     const who =
         students.length > MOST_NAMES
             ? `${students.length} students`
-            : listLabel(students.map(({ firstName }) => firstName));
+            : listLabel(students.map(({ firstName }) => firstName).sort(compareText));
     return `${who} missed “${plan.topic}”.`;
 }

@@ -1,0 +1,2 @@
+// A browser draws SVG itself, several times faster than through react-native-svg's wrappers.
+export const elementFor = (tag) => tag;
