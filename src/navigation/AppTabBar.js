@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Icon from '../components/common/Icon';
+import { Box } from '../components/common/primitives';
 import Text from '../components/common/Text';
 import Touchable from '../components/common/Touchable';
 import { themedStyles } from '../context/ThemeContext';
@@ -12,13 +12,13 @@ export default function AppTabBar({ state, navigation, insets }) {
     const styles = useStyles();
     const { desk, cramped } = useLayout();
     return (
-        <View role="navigation" style={[desk ? styles.rail : styles.bar, { paddingBottom: insets.bottom }]}>
+        <Box role="navigation" style={[desk ? styles.rail : styles.bar, { paddingBottom: insets.bottom }]}>
             {desk && (
                 <Text variant="heading" style={[styles.brand, { marginTop: insets.top }]}>
                     Bellbook
                 </Text>
             )}
-            <View role="tablist" style={!desk && styles.tabs}>
+            <Box role="tablist" style={!desk && styles.tabs}>
                 {state.routes.map(({ name }, index) => {
                     const selected = index === state.index;
                     const tone = selected ? 'primary' : 'soft';
@@ -41,8 +41,8 @@ export default function AppTabBar({ state, navigation, insets }) {
                         </Touchable>
                     );
                 })}
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 

@@ -1,5 +1,6 @@
 // In a browser the same files live in IndexedDB, keyed `folder/name`.
 import { openDB } from 'idb';
+import { groupBy } from '../utils/common/lists';
 
 const STORE = 'files';
 let connection;
@@ -20,6 +21,12 @@ async function change(operation) {
     await Promise.all([operation(transaction.store), transaction.done]);
 }
 
+async function entriesBetween(store, first, last) {
+    const range = IDBKeyRange.bound(first, last);
+    const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
+    return keys.map((key, index) => [key, values[index]]);
+}
+
 export const files = {
     folder(name) {
         const prefix = `${name}/`;
@@ -31,7 +38,18 @@ export const files = {
                 ),
             async readTexts(names) {
                 const { store } = (await database()).transaction(STORE);
-                return Promise.all(names.map((fileName) => store.get(prefix + fileName)));
+                // A request costs more than a small file does, so names that start alike are read as one range.
+                const runs = groupBy(names.map((fileName) => prefix + fileName).sort(), (key) =>
+                    key.split('.', 2).join(),
+                );
+                const found = new Map(
+                    (
+                        await Promise.all(
+                            [...runs.values()].map((keys) => entriesBetween(store, keys[0], keys.at(-1))),
+                        )
+                    ).flat(),
+                );
+                return names.map((fileName) => found.get(prefix + fileName));
             },
             readBytes: async (fileName) => (await database()).get(STORE, prefix + fileName),
             write: (fileName, content) => change((store) => store.put(content, prefix + fileName)),

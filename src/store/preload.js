@@ -1,7 +1,7 @@
 import { ENTITY_NAMES } from '../config/entities';
 import { dateOf } from '../utils/common/dates';
 import { recentRange } from '../utils/timetable/missedRolls';
-import { selectActiveCourses } from './selectors';
+import { selectActiveCourses, selectRolls } from './selectors';
 
 const activeScopes = (state) => [undefined, ...selectActiveCourses(state).map(({ id }) => id)];
 
@@ -21,5 +21,9 @@ export const loadForToday =
 export const loadActiveCourses =
     () =>
     async (dispatch, getState, { loader }) => {
-        for (const courseId of activeScopes(getState())) await loader.load(ENTITY_NAMES, [courseId]);
+        for (const courseId of activeScopes(getState())) {
+            await loader.load(ENTITY_NAMES, [courseId]);
+            // Most screens read the rolls, and the selector remembers them.
+            selectRolls(getState(), courseId);
+        }
     };

@@ -16,18 +16,26 @@ export function selectFile(state, key) {
 export const selectStored = (state, entity, where) =>
     selectFile(state, fileKeyOf(entity, where))?.records[entity]?.[where.id];
 
-const storedOn = weakMapMemoize((shelf, entity, from, to) =>
-    Object.entries(shelf).flatMap(([part, file]) =>
-        partTouches(part, from, to) ? Object.values(file.records[entity] ?? {}) : NONE,
-    ),
+const filesOn = weakMapMemoize((shelf, from, to) =>
+    Object.keys(shelf)
+        .filter((part) => partTouches(part, from, to))
+        .sort()
+        .map((part) => shelf[part]),
 );
 
-/** Tombstones and orphans included. A range narrows dated entities to the files that touch it. */
-export function selectAllStored(state, entity, courseId, range) {
+/** The files that hold an entity. Dated ones come in order, and a range narrows them to those it touches. */
+export function selectFiles(state, entity, courseId, range) {
     const shelf = state.shelves[shelfKeyOf(entity, courseId)];
     const { from, to } = (ENTITIES[entity].file.dated && range) || {};
-    return shelf ? storedOn(shelf, entity, from, to) : NONE;
+    return shelf ? filesOn(shelf, from, to) : NONE;
 }
+
+const storedIn = weakMapMemoize((files, entity) =>
+    files.flatMap((file) => Object.values(file.records[entity] ?? {})),
+);
+
+const selectAllStored = (state, entity, courseId, range) =>
+    storedIn(selectFiles(state, entity, courseId, range), entity);
 
 const sortOut = weakMapMemoize((records, entity, ...goneParents) => {
     const fields = parentsOf(entity).map(([field]) => field);
@@ -75,6 +83,3 @@ const dirtyOnShelves = weakMapMemoize((shelves) =>
 );
 
 export const selectDirty = (state) => dirtyOnShelves(state.shelves);
-
-export const selectIsDirty = (state, entity, where) =>
-    Boolean(selectFile(state, fileKeyOf(entity, where))?.syncState[entity]?.[where.id]);

@@ -4,7 +4,7 @@ import { sortByName } from '../utils/common/names';
 import { comparePlain, compareText } from '../utils/common/text';
 import { sortPlans } from '../utils/lessons/order';
 import { preferenceKey } from './local';
-import { selectRecords } from './records';
+import { selectFiles, selectRecords } from './records';
 
 export const NAME_ORDER = preferenceKey('nameOrder');
 
@@ -16,7 +16,12 @@ const sortedCourses = weakMapMemoize((courses) =>
 const activeAmong = weakMapMemoize((courses) => courses.filter((course) => !course.archived));
 const sortedStudents = weakMapMemoize(sortByName);
 const sortedPlans = weakMapMemoize(sortPlans);
-const rollsOf = weakMapMemoize(buildRolls);
+const liveIn = (table = {}) => Object.values(table).filter(({ deleted }) => !deleted);
+// A month at a time, so that saving a roll doesn't work through the whole year again.
+const monthOfRolls = weakMapMemoize(({ records }, students) =>
+    buildRolls(liveIn(records.attendanceSessions), liveIn(records.attendanceMarks), students),
+);
+const rollsOf = weakMapMemoize((months, students) => months.flatMap((file) => monthOfRolls(file, students)));
 const scheduleOf = weakMapMemoize((plans, daysOff, course) => ({ course, daysOff, plans }));
 
 export const selectCourses = (state) => sortedCourses(selectRecords(state, 'courses'));
@@ -34,9 +39,9 @@ export const selectPlans = (state, courseId) => sortedPlans(selectRecords(state,
 export const selectSchedule = (state, courseId) =>
     scheduleOf(selectPlans(state, courseId), selectRecords(state, 'daysOff'), selectCourse(state, courseId));
 
+/** Oldest first. With a range, the rolls of the months that it touches. */
 export const selectRolls = (state, courseId, range) =>
     rollsOf(
-        selectRecords(state, 'attendanceSessions', courseId, range),
-        selectRecords(state, 'attendanceMarks', courseId, range),
+        selectFiles(state, 'attendanceSessions', selectCourse(state, courseId)?.id, range),
         selectRecords(state, 'students', courseId),
     );

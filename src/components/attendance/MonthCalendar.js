@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { themedStyles, useColors } from '../../context/ThemeContext';
 import { firstWeekday } from '../../services/device';
 import { RADIUS, SPACE } from '../../theme/theme';
@@ -14,6 +13,7 @@ import {
 } from '../../utils/common/dates';
 import Card from '../common/Card';
 import IconButton from '../common/IconButton';
+import { Box } from '../common/primitives';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
@@ -38,7 +38,7 @@ export default function MonthCalendar({ month, onMonth, today, lookOf, onPick })
                 onPress={() => onPick(date)}
                 style={styles.column}
             >
-                <View
+                <Box
                     style={[
                         styles.day,
                         tone && { backgroundColor: colors[`${tone}Tint`] },
@@ -54,7 +54,7 @@ export default function MonthCalendar({ month, onMonth, today, lookOf, onPick })
                             {caption}
                         </Text>
                     )}
-                </View>
+                </Box>
             </Touchable>
         );
     }
@@ -86,7 +86,7 @@ export default function MonthCalendar({ month, onMonth, today, lookOf, onPick })
                     </Text>
                 ))}
                 {weekdays.slice(0, weekdays.indexOf(weekdayOf(from))).map((weekday) => (
-                    <View key={weekday} style={styles.column} />
+                    <Box key={weekday} style={styles.column} />
                 ))}
                 {datesBetween(from, to).map(renderDay)}
             </Stack>

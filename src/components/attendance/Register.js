@@ -1,5 +1,5 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { STATUSES } from '../../config/choices';
 import { useColors } from '../../context/ThemeContext';
 import { RADIUS } from '../../theme/theme';
@@ -16,6 +16,7 @@ import { belowGoalFirst, statusIn } from '../../utils/attendance/rolls';
 import { longDateLabel, shortMonthLabel, shortWeekdayLabel } from '../../utils/common/dateLabels';
 import { dayOfMonth, weekdayOf } from '../../utils/common/dates';
 import { fullName, withSharedShortNames } from '../../utils/common/names';
+import { Box } from '../common/primitives';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import Grid from '../grid/Grid';
@@ -31,7 +32,7 @@ const MarkCell = memo(function MarkCell({ roll, student, onEdit }) {
             onPress={() => onEdit(roll, student)}
             style={styles.cell}
         >
-            {status === 'present' && <View style={[styles.tick, { borderColor: colors.present }]} />}
+            {status === 'present' && <Box style={[styles.tick, { borderColor: colors.present }]} />}
             {status && status !== 'present' && (
                 <Text
                     variant="smallStrong"
@@ -55,7 +56,7 @@ const dayHeading = ({ date }) => (
 );
 
 const rateCell = ({ counts }) => (
-    <View accessible role="img" aria-label={`${rateLabel(counts)}. ${missedLabel(counts)}`}>
+    <Box accessible role="img" aria-label={`${rateLabel(counts)}. ${missedLabel(counts)}`}>
         <Text
             center
             variant={isBelowGoal(counts) ? 'smallStrong' : 'small'}
@@ -64,7 +65,7 @@ const rateCell = ({ counts }) => (
             {shortRateLabel(counts)}
         </Text>
         <Text center variant="tiny" tone="soft">{`${missedOf(counts)}/${totalOf(counts)}`}</Text>
-    </View>
+    </Box>
 );
 
 /** Students by day, with those below the goal first. */

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { STATUSES } from '../../config/choices';
 import { useColors } from '../../context/ThemeContext';
@@ -7,13 +7,14 @@ import { useRollEdits } from '../../hooks/useRollDraft';
 import { textScale } from '../../services/device';
 import { RADIUS, SPACE } from '../../theme/theme';
 import { liveCounts } from '../../utils/attendance/rollEdits';
+import { Box } from '../common/primitives';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 const Count = memo(function Count({ status, count }) {
     const colors = useColors();
     return (
-        <View
+        <Box
             accessible
             role="img"
             aria-label={`${count} ${status}`}
@@ -25,7 +26,7 @@ const Count = memo(function Count({ status, count }) {
             <Text variant="small" tone={status} center>
                 {STATUSES[status]}
             </Text>
-        </View>
+        </Box>
     );
 });
 

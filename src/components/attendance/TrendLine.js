@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import Svg, { Line, Polyline } from 'react-native-svg';
 import { useColors } from '../../context/ThemeContext';
 import { GOAL_PERCENT } from '../../utils/attendance/rate';
+import { Box } from '../common/primitives';
 
 const [WIDTH, HEIGHT, PAD] = [120, 48, 3];
 
@@ -15,7 +15,7 @@ export default function TrendLine({ rates }) {
         .map((rate, index) => `${PAD + (index * (WIDTH - 2 * PAD)) / (rates.length - 1)},${y(rate)}`)
         .join(' ');
     return (
-        <View
+        <Box
             accessible
             role="img"
             aria-label={`Trend, from ${Math.round(rates[0])}% to ${Math.round(rates.at(-1))}%`}
@@ -38,6 +38,6 @@ export default function TrendLine({ rates }) {
                     strokeLinejoin="round"
                 />
             </Svg>
-        </View>
+        </Box>
     );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOverlays } from '../../context/OverlayContext';
 import { SPACE } from '../../theme/theme';
 import { entryProblem, swapNames } from '../../utils/classLists/names';
@@ -7,6 +7,7 @@ import { fullName } from '../../utils/common/names';
 import Checkbox from '../common/Checkbox';
 import Columns from '../common/Columns';
 import IconButton from '../common/IconButton';
+import { Box } from '../common/primitives';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import FieldError from '../fields/FieldError';
@@ -26,7 +27,7 @@ export default memo(function ReviewRow({ entry, onReplace }) {
     return (
         <Stack row gap="none">
             <Checkbox label={`Add ${name}`} value={entry.ticked} onChange={(ticked) => update({ ticked })} />
-            <View style={styles.names}>
+            <Box style={styles.names}>
                 <Columns minWidth={80} gap="xs">
                     {Object.entries(PARTS).map(([part, label]) => (
                         <Input
@@ -46,7 +47,7 @@ export default memo(function ReviewRow({ entry, onReplace }) {
                         {entry.note}
                     </Text>
                 )}
-            </View>
+            </Box>
             <IconButton
                 bare
                 icon="more"

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { useLayout } from '../../hooks/useLayout';
 import { initialsOf } from '../../utils/common/names';
+import { Box } from './primitives';
 import Text from './Text';
 
 const ROOM_NEEDED = 350;
@@ -13,11 +13,11 @@ export default memo(function Avatar({ student }) {
     const { width, scale } = useLayout();
     if (scale > 1.3 || width / scale < ROOM_NEEDED) return null;
     return (
-        <View style={styles.circle} aria-hidden>
+        <Box style={styles.circle} aria-hidden>
             <Text variant="smallStrong" tone="soft">
                 {initialsOf(student)}
             </Text>
-        </View>
+        </Box>
     );
 });
 

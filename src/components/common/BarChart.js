@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { themedStyles, useColors } from '../../context/ThemeContext';
 import { SPACE } from '../../theme/theme';
+import { Box } from './primitives';
 import Text from './Text';
 
 const TALLEST = 64;
@@ -11,34 +11,34 @@ export default function BarChart({ bars }) {
     const colors = useColors();
     const most = Math.max(1, ...bars.map(({ count }) => count));
     return (
-        <View
+        <Box
             accessible
             role="img"
             aria-label={bars.map(({ label, count }) => `${label}: ${count}`).join(', ')}
         >
-            <View style={[styles.columns, styles.standing]}>
+            <Box style={[styles.columns, styles.standing]}>
                 {bars.map(({ label, count, tone = 'line' }) => (
-                    <View key={label} style={styles.column}>
+                    <Box key={label} style={styles.column}>
                         <Text variant="small" tone="soft" center>
                             {count}
                         </Text>
-                        <View
+                        <Box
                             style={[
                                 styles.bar,
                                 { height: 2 + (count / most) * TALLEST, backgroundColor: colors[tone] },
                             ]}
                         />
-                    </View>
+                    </Box>
                 ))}
-            </View>
-            <View style={styles.columns}>
+            </Box>
+            <Box style={styles.columns}>
                 {bars.map(({ label }) => (
                     <Text key={label} variant="tiny" tone="soft" center fill>
                         {label}
                     </Text>
                 ))}
-            </View>
-        </View>
+            </Box>
+        </Box>
     );
 }
 

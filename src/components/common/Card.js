@@ -1,19 +1,19 @@
 import { Children } from 'react';
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../theme/theme';
+import { Box } from './primitives';
 
 /** With `rows`, each child is a row and a line runs between them. */
 export default function Card({ rows, children, style, ...rest }) {
     const styles = useStyles();
     return (
-        <View style={[styles.card, !rows && styles.padded, style]} {...rest}>
+        <Box style={[styles.card, !rows && styles.padded, style]} {...rest}>
             {rows
                 ? Children.toArray(children).flatMap((child, index) =>
-                      index === 0 ? child : [<View key={`line${child.key}`} style={styles.line} />, child],
+                      index === 0 ? child : [<Box key={`line${child.key}`} style={styles.line} />, child],
                   )
                 : children}
-        </View>
+        </Box>
     );
 }
 

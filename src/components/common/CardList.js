@@ -1,42 +1,58 @@
 import { useMemo } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../../theme/theme';
+import { Box } from './primitives';
 import SectionTitle from './SectionTitle';
 import Stack from './Stack';
 
 const idOf = (item) => item.id;
 
-/** A screen's scrolling body: `sections` of { key, title, action, data } drawn as cards, only near the view. */
-export default function CardList({ sections, renderItem, keyOf = idOf, header, footer, rowsInView = 12 }) {
+function entriesOf(sections, keyOf, reuseRows) {
+    let rows = 0;
+    return sections
+        .filter(({ data }) => data.length > 0)
+        .flatMap(({ title, action, data }, position) => [
+            ...(title ? [{ key: `title ${position}`, title, action }] : []),
+            ...data.map((item, index) => ({
+                key: String(reuseRows ? (rows += 1) : keyOf(item)),
+                item,
+                first: index === 0,
+                last: index === data.length - 1,
+            })),
+        ]);
+}
+
+/**
+ * A screen's scrolling body: `sections` of { title, action, data } drawn as cards, only near the view.
+ * A list that is `refilling` on each key shows one screenful, and with `reuseRows` it keeps their views.
+ */
+export default function CardList({
+    sections,
+    renderItem,
+    keyOf = idOf,
+    header,
+    footer,
+    rowsInView = 12,
+    refilling,
+    reuseRows,
+}) {
     const styles = useStyles();
-    const entries = useMemo(
-        () =>
-            sections.flatMap(({ title, key = title, action, data }) => [
-                ...(title && data.length > 0 ? [{ key: `title ${key}`, title, action }] : []),
-                ...data.map((item, index) => ({
-                    key: String(keyOf(item)),
-                    item,
-                    first: index === 0,
-                    last: index === data.length - 1,
-                })),
-            ]),
-        [sections, keyOf],
-    );
+    const entries = useMemo(() => entriesOf(sections, keyOf, reuseRows), [sections, keyOf, reuseRows]);
 
     const renderEntry = ({ item: { title, action, item, first, last } }) =>
         title ? (
             <SectionTitle title={title} action={action} />
         ) : (
-            <View style={[styles.slice, first && styles.first, last && styles.last]}>
-                {!first && <View style={styles.line} />}
+            <Box style={[styles.slice, first && styles.first, last && styles.last]}>
+                {!first && <Box style={styles.line} />}
                 {renderItem(item)}
-            </View>
+            </Box>
         );
 
     return (
         <FlatList
-            data={entries}
+            data={refilling ? entries.slice(0, rowsInView) : entries}
             renderItem={renderEntry}
             ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
             ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}

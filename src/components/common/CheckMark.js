@@ -1,13 +1,13 @@
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import Icon from './Icon';
+import { Box } from './primitives';
 
 export default function CheckMark({ checked }) {
     const styles = useStyles();
     return (
-        <View style={[styles.ring, checked && styles.checked]}>
+        <Box style={[styles.ring, checked && styles.checked]}>
             {checked && <Icon name="check" tone="onPrimary" size={15} />}
-        </View>
+        </Box>
     );
 }
 

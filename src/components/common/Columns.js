@@ -1,6 +1,6 @@
 import { Children } from 'react';
-import { View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { Box } from './primitives';
 import Stack from './Stack';
 
 /** Equal columns that stack once each would be narrower than `minWidth` at the reader's text size. */
@@ -9,9 +9,9 @@ export default function Columns({ minWidth = 140, gap, children }) {
     return (
         <Stack row wrap top gap={gap}>
             {Children.toArray(children).map((child) => (
-                <View key={child.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * scale }}>
+                <Box key={child.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * scale }}>
                     {child}
-                </View>
+                </Box>
             ))}
         </Stack>
     );

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { SPACE } from '../../theme/theme';
 import Icon from './Icon';
+import { Box } from './primitives';
 import Stack from './Stack';
 import Text from './Text';
 
@@ -10,9 +10,9 @@ export default function EmptyState({ icon, title, message, children }) {
     const styles = useStyles();
     return (
         <Stack style={styles.empty}>
-            <View style={styles.badge}>
+            <Box style={styles.badge}>
                 <Icon name={icon} tone="primary" size={28} />
-            </View>
+            </Box>
             <Text variant="heading" center role="heading" aria-level={2}>
                 {title}
             </Text>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACE } from '../../theme/theme';
 import IconButton from './IconButton';
+import { Box } from './primitives';
 import Stack from './Stack';
 import Text from './Text';
 
@@ -21,13 +22,13 @@ export default memo(function Header({ title, subtitle, large, actions }) {
     return (
         <Stack row wrap={large} gap="sm" style={{ paddingTop: top + SPACE.lg }}>
             {!large && <IconButton icon="back" label="Back" onPress={navigation.goBack} />}
-            <View style={[styles.titles, large ? { flexBasis: 96 * scale } : styles.afterBack]}>
+            <Box style={[styles.titles, large ? { flexBasis: 96 * scale } : styles.afterBack]}>
                 {large && caption}
                 <Text role="heading" variant={large ? 'title' : 'heading'} numberOfLines={2}>
                     {title}
                 </Text>
                 {!large && caption}
-            </View>
+            </Box>
             {actions ? (
                 <Stack row gap="sm">
                     {actions}

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../theme/theme';
 import Button from './Button';
 import Icon from './Icon';
+import { Box } from './primitives';
 import Stack from './Stack';
 import Text from './Text';
 
@@ -11,7 +12,7 @@ export default function Notice({ message, tone = 'absent', icon = 'alert', actio
     const colors = useColors();
     if (!message) return null;
     return (
-        <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+        <Box style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
             <Stack row>
                 <Icon name={icon} tone={tone} size={18} />
                 <Text fill tone={tone} role={tone === 'absent' ? 'alert' : undefined}>
@@ -19,13 +20,13 @@ export default function Notice({ message, tone = 'absent', icon = 'alert', actio
                 </Text>
             </Stack>
             {actions.length > 0 && (
-                <View style={styles.actions}>
+                <Box style={styles.actions}>
                     {actions.map((action) => (
                         <Button key={action.label} variant="link" tone={tone} {...action} />
                     ))}
-                </View>
+                </Box>
             )}
-        </View>
+        </Box>
     );
 }
 

@@ -1,19 +1,20 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { RADIUS } from '../../theme/theme';
 import Icon from './Icon';
+import { Box } from './primitives';
 import Text from './Text';
 
 export default memo(function Pill({ label, icon, tone = 'soft', bare }) {
     const colors = useColors();
     return (
-        <View style={[styles.pill, !bare && { backgroundColor: colors[`${tone}Tint`] }]}>
+        <Box style={[styles.pill, !bare && { backgroundColor: colors[`${tone}Tint`] }]}>
             {icon && <Icon name={icon} tone={tone} size={15} />}
             <Text variant="smallStrong" tone={tone}>
                 {label}
             </Text>
-        </View>
+        </Box>
     );
 });
 

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { textScale } from '../../services/device';
 import { SPACE } from '../../theme/theme';
 import Icon from './Icon';
+import { Box } from './primitives';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -24,7 +25,7 @@ export default function Row({
     ...rest
 }) {
     const colors = useColors();
-    const Main = onPress ? Touchable : View;
+    const Main = onPress ? Touchable : Box;
     const barred = course !== undefined;
     // With large text, what is beside the words drops under them rather than squeezing them.
     const flexBasis = LEAST_TEXT_WIDTH * textScale();
@@ -40,12 +41,12 @@ export default function Row({
             {...rest}
         >
             {barred && (
-                <View
+                <Box
                     style={[styles.bar, { backgroundColor: colors.courses[course?.color] ?? colors.line }]}
                 />
             )}
             {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
-            <View style={[styles.grow, { flexBasis }]}>
+            <Box style={[styles.grow, { flexBasis }]}>
                 <Text variant={plain ? 'body' : 'strong'} tone={tone}>
                     {title}
                 </Text>
@@ -54,15 +55,15 @@ export default function Row({
                         {subtitle}
                     </Text>
                 ) : null}
-            </View>
+            </Box>
             {trailing}
         </Main>
     );
     return action ? (
-        <View style={[styles.line, styles.toEnd]}>
+        <Box style={[styles.line, styles.toEnd]}>
             {main}
             {action}
-        </View>
+        </Box>
     ) : (
         main
     );

@@ -1,9 +1,10 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/ThemeContext';
 import { SPACE } from '../../theme/theme';
 import Notice from './Notice';
 import PageWidth from './PageWidth';
+import { Box } from './primitives';
 import Stack from './Stack';
 
 /** With `list`, the children scroll themselves. The `footer` holds the main action, and shows the `error`. */
@@ -11,9 +12,9 @@ export default function ScreenBody({ list, wide, footer, error, children }) {
     const styles = useStyles();
     const { bottom } = useSafeAreaInsets();
     return (
-        <View style={styles.fill}>
+        <Box style={styles.fill}>
             {list ? (
-                <View style={styles.fill}>{children}</View>
+                <Box style={styles.fill}>{children}</Box>
             ) : (
                 <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
                     <PageWidth wide={wide} style={{ paddingBottom: SPACE.xl + (footer ? 0 : bottom) }}>
@@ -22,16 +23,16 @@ export default function ScreenBody({ list, wide, footer, error, children }) {
                 </ScrollView>
             )}
             {footer ? (
-                <View style={[styles.footer, { paddingBottom: bottom }]}>
+                <Box style={[styles.footer, { paddingBottom: bottom }]}>
                     <PageWidth gap="sm">
                         <Notice message={error} />
                         <Stack row wrap gap="sm">
                             {footer}
                         </Stack>
                     </PageWidth>
-                </View>
+                </Box>
             ) : null}
-        </View>
+        </Box>
     );
 }
 

@@ -1,22 +1,23 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
+import { Box } from './primitives';
 
 /** `segments` of { size, tone }, with a line at `markAt` percent. The words beside it say the same. */
 export default function SegmentBar({ segments, markAt }) {
     const colors = useColors();
     return (
-        <View style={styles.bar} aria-hidden>
+        <Box style={styles.bar} aria-hidden>
             {segments.map(
                 ({ size, tone }, index) =>
                     size > 0 && (
-                        <View
+                        <Box
                             key={index}
                             style={[styles.segment, { flexGrow: size, backgroundColor: colors[tone] }]}
                         />
                     ),
             )}
-            {markAt && <View style={[styles.mark, { left: `${markAt}%`, backgroundColor: colors.text }]} />}
-        </View>
+            {markAt && <Box style={[styles.mark, { left: `${markAt}%`, backgroundColor: colors.text }]} />}
+        </Box>
     );
 }
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, SPACE, TOUCH } from '../../theme/theme';
+import { Box } from './primitives';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -8,7 +8,7 @@ import Touchable from './Touchable';
 export default function Segmented({ label, options, value, onChange }) {
     const styles = useStyles();
     return (
-        <View role="radiogroup" aria-label={label} style={styles.track}>
+        <Box role="radiogroup" aria-label={label} style={styles.track}>
             {Object.entries(options).map(([option, text]) => (
                 <Touchable
                     key={option}
@@ -26,7 +26,7 @@ export default function Segmented({ label, options, value, onChange }) {
                     </Text>
                 </Touchable>
             ))}
-        </View>
+        </Box>
     );
 }
 

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/theme';
+import { Box } from './primitives';
 
 /** Lays its children out with a gap from the spacing scale, in a column or a `row`. */
 export default function Stack({ gap = 'md', row, wrap, top, fill, style, ...rest }) {
     return (
-        <View
+        <Box
             style={[
                 styles[gap],
                 row && styles.row,

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { TYPE } from '../../theme/theme';
+import { Words } from './primitives';
 
 const TONES = ['text', 'soft', 'primary', 'onPrimary', 'present', 'absent', 'late', 'excused'];
 
@@ -9,7 +9,7 @@ const TONES = ['text', 'soft', 'primary', 'onPrimary', 'present', 'absent', 'lat
 export default memo(function Text({ variant = 'body', tone = 'text', center, fill, style, ...rest }) {
     const styles = useStyles();
     return (
-        <NativeText
+        <Words
             style={[
                 styles[variant],
                 styles[tone],

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { SPACE, TOUCH } from '../../theme/theme';
 import Text from './Text';
@@ -11,8 +11,9 @@ const FIT_ON_A_PHONE = 5;
 export default function TextTabs({ options, value, onChange }) {
     const styles = useStyles();
     const scroller = useRef(null);
-    const reveal = ({ nativeEvent }) =>
-        scroller.current?.scrollTo({ x: nativeEvent.layout.x - 2 * TOUCH, animated: false });
+    const offsets = useRef({});
+    const reveal = (option) =>
+        scroller.current?.scrollTo({ x: (offsets.current[option] ?? 0) - 2 * TOUCH, animated: false });
     return (
         <ScrollView
             ref={scroller}
@@ -28,18 +29,27 @@ export default function TextTabs({ options, value, onChange }) {
             {Object.entries(options).map(([option, label]) => {
                 const selected = option === value;
                 return (
-                    <Touchable
+                    <View
                         key={option}
-                        role="tab"
-                        aria-selected={selected}
-                        onPress={() => onChange(option)}
-                        onLayout={selected ? reveal : undefined}
-                        style={[styles.tab, selected && styles.selected]}
+                        onLayout={({ nativeEvent }) => {
+                            offsets.current[option] = nativeEvent.layout.x;
+                            if (selected) reveal(option);
+                        }}
                     >
-                        <Text variant={selected ? 'tabStrong' : 'tab'} tone={selected ? 'text' : 'soft'}>
-                            {label}
-                        </Text>
-                    </Touchable>
+                        <Touchable
+                            role="tab"
+                            aria-selected={selected}
+                            onPress={() => {
+                                onChange(option);
+                                reveal(option);
+                            }}
+                            style={[styles.tab, selected && styles.selected]}
+                        >
+                            <Text variant={selected ? 'tabStrong' : 'tab'} tone={selected ? 'text' : 'soft'}>
+                                {label}
+                            </Text>
+                        </Touchable>
+                    </View>
                 );
             })}
         </ScrollView>

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { COURSE_COLORS } from '../../config/choices';
 import { themedStyles, useColors } from '../../context/ThemeContext';
 import { TOUCH } from '../../theme/theme';
 import Icon from '../common/Icon';
+import { Box } from '../common/primitives';
 import Stack from '../common/Stack';
 import Touchable from '../common/Touchable';
 import Field from '../fields/Field';
@@ -22,9 +22,9 @@ export default function ColorField({ value, onChange }) {
                         onPress={() => onChange(color)}
                         style={styles.target}
                     >
-                        <View style={[styles.swatch, { backgroundColor: colors.courses[color] }]}>
+                        <Box style={[styles.swatch, { backgroundColor: colors.courses[color] }]}>
                             {color === value && <Icon name="check" tone="onPrimary" />}
-                        </View>
+                        </Box>
                     </Touchable>
                 ))}
             </Stack>

@@ -1,6 +1,7 @@
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { useColors } from '../../context/ThemeContext';
 import { TYPE } from '../../theme/theme';
+import { Box } from '../common/primitives';
 import { useBoxStyles } from './boxStyles';
 import Field from './Field';
 
@@ -19,7 +20,7 @@ export default function DateField({ mode = 'date', value, onChange, optional, ..
     };
     return (
         <Field {...field}>
-            <View style={[styles.box, field.error && styles.invalid]}>
+            <Box style={[styles.box, field.error && styles.invalid]}>
                 <input
                     type={mode}
                     aria-label={field.label}
@@ -29,7 +30,7 @@ export default function DateField({ mode = 'date', value, onChange, optional, ..
                     onChange={({ target }) => onChange(target.value || undefined)}
                     style={style}
                 />
-            </View>
+            </Box>
         </Field>
     );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fieldsOfPart } from '../../hooks/useForm';
 import { removeAt, replaceAt } from '../../utils/common/lists';
 import { weightsProblem } from '../../utils/grades/averages';
@@ -7,6 +7,7 @@ import Button from '../common/Button';
 import Columns from '../common/Columns';
 import IconButton from '../common/IconButton';
 import Pill from '../common/Pill';
+import { Box } from '../common/primitives';
 import Section from '../common/Section';
 import Stack from '../common/Stack';
 import DateField from '../fields/DateField';
@@ -43,20 +44,20 @@ export default function PeriodFields({ period, number, showErrors, onChange, onR
                 );
                 return (
                     <Stack key={category.id ?? index} row top gap="sm">
-                        <View style={styles.name}>
+                        <Box style={styles.name}>
                             <TextField label="Category" {...part('name')} />
-                        </View>
-                        <View style={styles.weight}>
+                        </Box>
+                        <Box style={styles.weight}>
                             <TextField number inputMode="decimal" label="Weight %" {...part('weightPct')} />
-                        </View>
-                        <View style={styles.remove}>
+                        </Box>
+                        <Box style={styles.remove}>
                             <IconButton
                                 bare
                                 icon="close"
                                 label={`Remove category ${category.name}`}
                                 onPress={() => setCategories(removeAt(categories, index))}
                             />
-                        </View>
+                        </Box>
                     </Stack>
                 );
             })}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, READABLE_WIDTH, SPACE, TOUCH } from '../../theme/theme';
+import { Box } from '../common/primitives';
 import GridScroller, { Pinned } from './GridScroller';
 
-const SPARE = 2;
 const between = (from, to) => Array.from({ length: Math.max(0, to - from) }, (_, index) => from + index);
 
 /**
@@ -26,6 +27,7 @@ export default function Grid({
 }) {
     const styles = useStyles();
     const screen = useLayout();
+    const spare = useHasPainted() ? 2 : 0;
     const [size, setSize] = useState({
         width: Math.min(screen.width, READABLE_WIDTH) - 2 * SPACE.edge - 2,
         height: screen.height / 2,
@@ -41,13 +43,13 @@ export default function Grid({
     const [corner, setCorner] = useState({ row: 0, column: startAtEnd ? overflow : 0 });
 
     const shownRows = between(
-        Math.max(0, corner.row - SPARE),
-        Math.min(rows.length, corner.row + Math.ceil(size.height / rowHeight) + SPARE),
+        Math.max(0, corner.row - spare),
+        Math.min(rows.length, corner.row + Math.ceil(size.height / rowHeight) + spare),
     );
     const firstColumn = Math.min(corner.column, overflow);
     const shownColumns = between(
-        Math.max(0, firstColumn - SPARE),
-        Math.min(columns.length, firstColumn + columnsInView + SPARE),
+        Math.max(0, firstColumn - spare),
+        Math.min(columns.length, firstColumn + columnsInView + spare),
     );
 
     const onScroll = ({ x, y }) =>
@@ -65,12 +67,12 @@ export default function Grid({
                 {start}
             </Pinned>
             {shownColumns.map((index) => (
-                <View
+                <Box
                     key={columnKey(columns[index])}
                     style={[styles.cell, { left: leadWidth + index * cellWidth, width: cellWidth }]}
                 >
                     {renderCell(columns[index])}
-                </View>
+                </Box>
             ))}
             <Pinned edge="right" style={[styles.total, { width: totalWidth }]}>
                 {end}
@@ -96,7 +98,7 @@ export default function Grid({
                     {line(lead.heading, cell.heading, total.heading)}
                 </Pinned>
                 {shownRows.map((index) => (
-                    <View
+                    <Box
                         key={rowKey(rows[index])}
                         style={[
                             styles.line,
@@ -109,7 +111,7 @@ export default function Grid({
                             (column) => cell.render(rows[index], column, index),
                             total.render(rows[index]),
                         )}
-                    </View>
+                    </Box>
                 ))}
             </GridScroller>
         </View>

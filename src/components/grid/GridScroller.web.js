@@ -1,8 +1,9 @@
 import { useLayoutEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../common/primitives';
 
 export function Pinned({ edge, style, children }) {
-    return <View style={[style, styles[edge]]}>{children}</View>;
+    return <Box style={[style, styles[edge]]}>{children}</Box>;
 }
 
 /** One box that scrolls both ways. `insets` keep a focused cell from hiding under what is pinned. */
@@ -36,7 +37,7 @@ export default function GridScroller({
                 onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
             }
         >
-            <View style={{ width, height }}>{children}</View>
+            <Box style={{ width, height }}>{children}</Box>
         </div>
     );
 }

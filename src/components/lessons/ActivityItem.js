@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { textScale } from '../../services/device';
 import { RADIUS } from '../../theme/theme';
 import { itemProblem } from '../../utils/lessons/planForm';
+import { Box } from '../common/primitives';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import FieldError from '../fields/FieldError';
@@ -28,18 +28,18 @@ export default function ActivityItem({ item, name, autoFocus, onChange }) {
                     style={[styles.title, { flexBasis: 96 * scale }]}
                     {...part('title')}
                 />
-                <View style={styles.minutes}>
-                    <View style={styles.pill}>
+                <Box style={styles.minutes}>
+                    <Box style={styles.pill}>
                         <Text variant="smallStrong" tone="soft" aria-hidden>
                             min
                         </Text>
-                    </View>
+                    </Box>
                     <NumberInput
                         variant="inputStrong"
                         style={[styles.number, { width: 76 * scale, paddingRight: 38 * scale }]}
                         {...part('minutes')}
                     />
-                </View>
+                </Box>
             </Stack>
             <Input
                 multiline

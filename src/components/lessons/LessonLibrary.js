@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
@@ -17,11 +18,11 @@ export default memo(function LessonLibrary({ schedules, query }) {
     const { openSheet } = useOverlays();
     const openMenu = useLessonMenu();
     const today = useToday();
+    const painted = useHasPainted(query);
     const units = useMemo(() => groupByUnit(schedules.flatMap(({ plans }) => plans)), [schedules]);
     const courseOf = (courseId) => schedules.find(({ course }) => course?.id === courseId).course;
 
-    const sections = units.map(({ key, courseId, unit, plans }) => ({
-        key,
+    const sections = units.map(({ courseId, unit, plans }) => ({
         title: dotted(schedules.length > 1 && courseId && courseTitle(courseOf(courseId)), unit ?? 'No unit'),
         action: unit && (
             <Button
@@ -49,6 +50,8 @@ export default memo(function LessonLibrary({ schedules, query }) {
             header={sections.every(({ data }) => data.length === 0) && nothing}
             sections={sections}
             rowsInView={11}
+            reuseRows
+            refilling={!painted}
             renderItem={(plan) => (
                 <LessonRow
                     plan={plan}

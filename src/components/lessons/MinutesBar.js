@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fitToDuration } from '../../../functions/shared/fitMinutes';
 import { SPACE, TOUCH } from '../../theme/theme';
 import { minutesLabel, plannedMinutes } from '../../utils/lessons/planCheck';
 import Button from '../common/Button';
+import { Box } from '../common/primitives';
 import SegmentBar from '../common/SegmentBar';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -15,7 +16,7 @@ export default function MinutesBar({ activities, duration, onChange }) {
     }));
     const canFit = planned !== duration && Number.isInteger(duration) && activities.length <= duration;
     return (
-        <View style={styles.bar}>
+        <Box style={styles.bar}>
             <SegmentBar
                 segments={[
                     ...inTime,
@@ -34,7 +35,7 @@ export default function MinutesBar({ activities, duration, onChange }) {
                     />
                 )}
             </Stack>
-        </View>
+        </Box>
     );
 }
 

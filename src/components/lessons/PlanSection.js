@@ -1,10 +1,10 @@
 import { memo, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { LIMITS } from '../../config/limits';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { SECTIONS } from '../../utils/lessons/planForm';
 import AddRow from '../common/AddRow';
 import Button from '../common/Button';
+import { Box } from '../common/primitives';
 import Reorderable from '../common/Reorderable';
 import Section from '../common/Section';
 import ActivityItem from './ActivityItem';
@@ -43,7 +43,7 @@ export default memo(function PlanSection({ section, items, duration, update, onR
             {section === 'activities' && items.length > 0 && duration > 0 && (
                 <MinutesBar activities={items} duration={duration} onChange={change} />
             )}
-            <View>
+            <Box>
                 <Reorderable
                     items={items}
                     noun={noun}
@@ -60,7 +60,7 @@ export default memo(function PlanSection({ section, items, duration, update, onR
                     }
                     onPress={add}
                 />
-            </View>
+            </Box>
         </Section>
     );
 });

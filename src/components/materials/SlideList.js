@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { LIMITS } from '../../config/limits';
 import { slideProblem } from '../../utils/materials/materials';
 import AddRow from '../common/AddRow';
+import { Box } from '../common/primitives';
 import Reorderable from '../common/Reorderable';
 import Section from '../common/Section';
 import FieldError from '../fields/FieldError';
@@ -42,7 +42,7 @@ export default function SlideList({ value: slides, onChange }) {
     }
     return (
         <Section title="Slides">
-            <View>
+            <Box>
                 <Reorderable
                     items={slides}
                     noun="Slide"
@@ -58,7 +58,7 @@ export default function SlideList({ value: slides, onChange }) {
                     }
                     onPress={add}
                 />
-            </View>
+            </Box>
         </Section>
     );
 }

@@ -42,6 +42,9 @@ export default function SheetFrame({ children }) {
                     topInset={top + SPACE.xl}
                     enablePanDownToClose={!unsaved}
                     enableContentPanningGesture={false}
+                    // Room to over-drag is hidden padding, which a browser would scroll into view with a focused field.
+                    enableOverDrag={false}
+                    overDragResistanceFactor={0}
                     keyboardBlurBehavior="restore"
                     backgroundComponent={Ground}
                     handleComponent={Handle}

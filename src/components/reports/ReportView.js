@@ -1,3 +1,4 @@
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useOpen } from '../../hooks/useOpen';
 import { addCounts, rateLabel } from '../../utils/attendance/rate';
 import { sumOf } from '../../utils/common/lists';
@@ -19,6 +20,7 @@ import PeriodAverages from './PeriodAverages';
 /** One course's report or, with `onCourse` to choose among them, all courses'. */
 export default function ReportView({ reports, onCourse, onPeriod }) {
     const open = useOpen();
+    const painted = useHasPainted();
     const only = onCourse ? undefined : reports[0];
     const { bands, oneScale } = gradeDistribution(reports);
     const within = (course, text) => dotted(!only && courseTitle(course), text);
@@ -93,14 +95,15 @@ export default function ReportView({ reports, onCourse, onPeriod }) {
                     </Text>
                 </Section>
             )}
-            {lists.map(({ title, none, data }) => (
-                <Section key={title} title={title}>
-                    {data.length === 0 && <Row plain tone="soft" title={none} />}
-                    {data.map(({ id, render }) => (
-                        <Stack key={id}>{render()}</Stack>
-                    ))}
-                </Section>
-            ))}
+            {painted &&
+                lists.map(({ title, none, data }) => (
+                    <Section key={title} title={title}>
+                        {data.length === 0 && <Row plain tone="soft" title={none} />}
+                        {data.map(({ id, render }) => (
+                            <Stack key={id}>{render()}</Stack>
+                        ))}
+                    </Section>
+                ))}
         </>
     );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpen } from '../../hooks/useOpen';
 import { timeLabel } from '../../utils/common/dateLabels';
 import { dotted } from '../../utils/common/text';
@@ -6,6 +6,7 @@ import { courseTitle } from '../../utils/courses/courses';
 import { startOf } from '../../utils/lessons/classes';
 import IconButton from '../common/IconButton';
 import Pill from '../common/Pill';
+import { Box } from '../common/primitives';
 import Row from '../common/Row';
 import RowLink from '../common/RowLink';
 import RollPill from './RollPill';
@@ -29,7 +30,7 @@ export default function ClassRow({ entry, roll, unsaved }) {
         );
     }
     return (
-        <View>
+        <Box>
             <Row
                 course={course}
                 title={courseTitle(course)}
@@ -46,15 +47,15 @@ export default function ClassRow({ entry, roll, unsaved }) {
                 onPress={() => open.roll(course.id, date)}
             />
             {!plan && (
-                <View style={styles.plan}>
+                <Box style={styles.plan}>
                     <RowLink
                         label="Plan it"
                         aria-label={`Plan it: ${courseTitle(course)}`}
                         onPress={() => open.newLesson(entry)}
                     />
-                </View>
+                </Box>
             )}
-        </View>
+        </Box>
     );
 }
 

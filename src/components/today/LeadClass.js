@@ -1,5 +1,4 @@
 import { Suspense } from 'react';
-import { View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { useOpen } from '../../hooks/useOpen';
 import { useRolls, useSchedule } from '../../hooks/useRecords';
@@ -14,6 +13,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
+import { Box } from '../common/primitives';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -64,7 +64,7 @@ export default function LeadClass({ entry, when, students, roll, unsaved }) {
                 </Stack>
                 <IconButton bare icon="more" label={`More for ${courseTitle(course)}`} onPress={openMenu} />
             </Stack>
-            <View style={styles.lesson}>
+            <Box style={styles.lesson}>
                 {plan ? (
                     <Row
                         icon="book"
@@ -86,7 +86,7 @@ export default function LeadClass({ entry, when, students, roll, unsaved }) {
                         onPress={() => open.newLesson(entry)}
                     />
                 )}
-            </View>
+            </Box>
             {lastLesson && tracksCatchUp(course) && (
                 <Suspense>
                     <LastLessonAbsences plan={lastLesson} students={students} today={date} />

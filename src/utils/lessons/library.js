@@ -36,11 +36,10 @@ export function searchPlans(plans, query) {
         : plans.filter((plan) => words.every((word) => searchTextOf(plan).includes(word)));
 }
 
-/** [{ key, courseId, unit, plans }] from plans in teaching order, the unit most recently added to first. */
+/** [{ courseId, unit, plans }] from plans in teaching order, the unit most recently added to first. */
 export const groupByUnit = (plans) =>
-    [...groupBy(plans, ({ courseId, unit = '' }) => `${courseId} ${unit}`)]
-        .map(([key, group]) => ({
-            key,
+    [...groupBy(plans, ({ courseId, unit = '' }) => `${courseId} ${unit}`).values()]
+        .map((group) => ({
             courseId: group[0].courseId,
             unit: group[0].unit,
             plans: group,

@@ -1,0 +1,3 @@
+button:active:enabled {
+    opacity: 0.6;
+}

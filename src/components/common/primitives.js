@@ -1,0 +1,10 @@
+// What every component is built from. A Box that needs `onLayout` must be a View instead.
+import { Pressable } from 'react-native';
+
+export { View as Box, Text as Words } from 'react-native';
+
+const PRESSED = { opacity: 0.6 };
+
+export const Press = ({ style, ...rest }) => (
+    <Pressable style={({ pressed }) => [style, pressed && PRESSED]} {...rest} />
+);

@@ -1,0 +1,52 @@
+// Plain elements that take React Native styles. react-native-web's own set up layout and responder hooks for
+// every instance, which makes opening a screen markedly slower.
+import { unstable_createElement as element, StyleSheet } from 'react-native';
+import './primitives.css';
+
+const clamp = (lines) => ({
+    display: '-webkit-box',
+    WebkitBoxOrient: 'vertical',
+    WebkitLineClamp: lines,
+    overflow: 'hidden',
+});
+
+export const Box = ({ style, accessible, ...rest }) =>
+    element('div', { ...rest, style: [styles.box, style] });
+
+export const Words = ({ style, numberOfLines, allowFontScaling, ...rest }) =>
+    element('div', { ...rest, style: [styles.words, numberOfLines && clamp(numberOfLines), style] });
+
+export const Press = ({ style, onPress, ...rest }) =>
+    element('button', { ...rest, onClick: onPress, style: [styles.box, styles.press, style] });
+
+const styles = StyleSheet.create({
+    box: {
+        display: 'flex',
+        flexDirection: 'column',
+        alignItems: 'stretch',
+        flex: 'none',
+        position: 'relative',
+        boxSizing: 'border-box',
+        minWidth: 0,
+        minHeight: 0,
+        borderWidth: 0,
+        borderStyle: 'solid',
+    },
+    words: {
+        position: 'relative',
+        boxSizing: 'border-box',
+        margin: 0,
+        minWidth: 0,
+        fontWeight: 'normal',
+        whiteSpace: 'pre-wrap',
+        overflowWrap: 'break-word',
+        unicodeBidi: 'plaintext',
+    },
+    press: {
+        padding: 0,
+        margin: 0,
+        backgroundColor: 'transparent',
+        cursor: 'pointer',
+        touchAction: 'manipulation',
+    },
+});
