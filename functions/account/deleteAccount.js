@@ -5,9 +5,12 @@ const RECENT_SIGN_IN_SECONDS = 300;
 /** The auth user goes last, so that after a failure the teacher can still sign in and run it again. */
 export async function deleteAccount({ db, auth, mediaStore }, { uid, token }) {
     const signedInRecently = Date.now() / 1000 - token.auth_time <= RECENT_SIGN_IN_SECONDS;
-    if (!signedInRecently) throw new Refusal('failed-precondition', 'password-needed');
+    const marker = db.doc(`deletedAccounts/${uid}`);
+    // Starting needs the password. Finishing what was started doesn't.
+    if (!signedInRecently && !(await marker.get()).exists)
+        throw new Refusal('failed-precondition', 'password-needed');
 
-    await db.doc(`deletedAccounts/${uid}`).set({ deletedAt: Date.now() });
+    await marker.set({ deletedAt: Date.now() });
     await db.recursiveDelete(db.doc(`teachers/${uid}`));
     for (const key of (await mediaStore?.list()) ?? []) {
         if (key.startsWith(`${uid}/`)) await mediaStore.remove(key);

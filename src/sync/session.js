@@ -126,7 +126,11 @@ function createSession(services) {
                 await followAuth(backend);
                 const { account } = state;
                 if (!account || sync) return;
-                const onAccountDeleted = () => enqueue(() => eraseDeletedAccount(account.uid));
+                // The deletion may have been cut short, and nothing else can finish it once this device signs out.
+                const onAccountDeleted = () =>
+                    Promise.allSettled([backend.deleteAccount()]).then(() =>
+                        enqueue(() => eraseDeletedAccount(account.uid)),
+                    );
                 sync = startSync({
                     ...services,
                     account,
@@ -158,7 +162,9 @@ function createSession(services) {
 
         async deleteAccount(password) {
             const { uid } = state.user;
-            await (await services.backend()).deleteAccount(password);
+            const backend = await services.backend();
+            await backend.auth.confirmPassword(password);
+            await backend.deleteAccount();
             await enqueue(() => eraseDeletedAccount(uid));
         },
     };

@@ -40,7 +40,10 @@ export function startSync({ account, remote, network, onForeground, onAccountDel
             }
         } catch (error) {
             needsFullRound = true;
-            if (isRefusal(error) && (await remote.isAccountDeleted().catch(() => false))) onAccountDeleted();
+            if (isRefusal(error) && (await remote.isAccountDeleted().catch(() => false))) {
+                stopped = true;
+                onAccountDeleted();
+            }
         }
         runIn(retryMs);
         retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);

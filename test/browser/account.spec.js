@@ -145,6 +145,13 @@ test('a full disk is reported, and the input is kept for another try', async ({ 
     await t.sees('Order glue');
 });
 
+test('after a sign-out, the next account opens on its own Today', async ({ t }) => {
+    await t.startWith(smallSchool());
+    for (const name of ['Settings', 'Sign out']) await t.tap(name);
+    await t.startWith(() => []);
+    await t.sees('Create your first course');
+});
+
 test('going back asks before dropping typed work', async ({ t, page }) => {
     await t.startWith(smallSchool());
     await t.tap('New task');

@@ -112,7 +112,7 @@ test('deletion wants a recent password, can be run again after a failure, and to
     ).rejects.toThrow('Cut off');
     expect((await admin.auth.getUser(leaving.uid)).uid).toBe(leaving.uid);
 
-    await deleteAccount({ ...admin, mediaStore }, signedIn(1));
+    await deleteAccount({ ...admin, mediaStore }, signedIn(3600));
     await deleteAccount({ ...admin, mediaStore }, signedIn(1));
     await expect(admin.auth.getUser(leaving.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     expect([await taskCount(leaving), await taskCount(staying), await mediaStore.list()]).toEqual([

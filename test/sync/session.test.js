@@ -5,6 +5,7 @@ import { handlesFor, newId } from '../support/device';
 import { remoteFor } from '../support/firestore';
 import { memoryServices } from '../support/services';
 
+const deleteAccount = jest.fn();
 let services;
 let session;
 let beforeWrite;
@@ -17,7 +18,7 @@ beforeEach(() => {
         ...remote,
         write: (...args) => beforeWrite().then(() => remote.write(...args)),
     });
-    services = withSession(memoryServices({ remoteFor: (owner) => gated(remoteFor(owner)) }));
+    services = withSession(memoryServices({ deleteAccount, remoteFor: (owner) => gated(remoteFor(owner)) }));
     ({ session } = services);
 });
 afterEach(() => session.signOut());
@@ -85,9 +86,10 @@ test('edits that wait while the password is reset are backed up at the next sign
     expect(await remoteFor(uid).read('tasks', task.id)).toMatchObject({ title: 'Waiting' });
 });
 
-test('another device erases its copy on reading the deletion marker', async () => {
+test('a device that reads the deletion marker finishes the deletion and erases its copy', async () => {
     await (await signIn(uid)).addTask('Gone');
     await admin.db.doc(`deletedAccounts/${uid}`).set({});
     await Promise.all([signedOut(), session.syncNow()]);
+    expect(deleteAccount).toHaveBeenCalledTimes(1);
     expect(filesOf(uid).size).toBe(0);
 });

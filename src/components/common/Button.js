@@ -8,6 +8,7 @@ import Touchable from './Touchable';
 
 const TONES = { primary: 'onPrimary', tint: 'primary', danger: 'absent', link: 'primary' };
 
+/** In a row, `grow` takes the spare room, and `beside` does so only when it has wrapped onto its own line. */
 export default memo(function Button({
     label,
     icon,
@@ -15,12 +16,17 @@ export default memo(function Button({
     tone = TONES[variant],
     busy,
     grow,
+    beside,
     ...rest
 }) {
     const styles = useStyles();
     const colors = useColors();
     return (
-        <Touchable aria-busy={busy} style={[styles.button, styles[variant], grow && styles.grow]} {...rest}>
+        <Touchable
+            aria-busy={busy}
+            style={[styles.button, styles[variant], grow && styles.grow, beside && styles.beside]}
+            {...rest}
+        >
             {busy ? (
                 <ActivityIndicator color={colors[tone]} aria-hidden />
             ) : (
@@ -49,5 +55,6 @@ const useStyles = themedStyles((colors) => ({
     tint: { backgroundColor: colors.primaryTint },
     danger: { backgroundColor: colors.absentTint },
     link: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: 0, gap: 6 },
-    grow: { flexGrow: 1 },
+    grow: { flexGrow: 100 },
+    beside: { flexGrow: 1 },
 }));

@@ -24,7 +24,11 @@ export default memo(function Header({ title, subtitle, large, actions }) {
             {!large && <IconButton icon="back" label="Back" onPress={navigation.goBack} />}
             <Box style={[styles.titles, large ? { flexBasis: 96 * scale } : styles.afterBack]}>
                 {large && caption}
-                <Text role="heading" variant={large ? 'title' : 'heading'} numberOfLines={2}>
+                <Text
+                    role="heading"
+                    variant={(large && 'title') || (cramped ? 'strong' : 'heading')}
+                    numberOfLines={2}
+                >
                     {title}
                 </Text>
                 {!large && caption}

@@ -6,10 +6,10 @@ import Icon from './Icon';
 import { Box } from './primitives';
 import Text from './Text';
 
-export default memo(function Pill({ label, icon, tone = 'soft', bare }) {
+export default memo(function Pill({ label, icon, tone = 'soft', bare, minWidth }) {
     const colors = useColors();
     return (
-        <Box style={[styles.pill, !bare && { backgroundColor: colors[`${tone}Tint`] }]}>
+        <Box style={[styles.pill, { minWidth }, !bare && { backgroundColor: colors[`${tone}Tint`] }]}>
             {icon && <Icon name={icon} tone={tone} size={15} />}
             <Text variant="smallStrong" tone={tone}>
                 {label}
@@ -22,6 +22,7 @@ const styles = StyleSheet.create({
     pill: {
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: 5,
         maxWidth: '100%',
         paddingHorizontal: 10,

@@ -59,7 +59,7 @@ export default function ReviseSheet({ plan, section, onAccept }) {
                     <Version title="Suggested" items={suggested} />
                 </Columns>
                 <Stack row wrap gap="sm">
-                    <Button variant="tint" label="Discard" onPress={() => setSuggested(undefined)} />
+                    <Button variant="tint" beside label="Discard" onPress={() => setSuggested(undefined)} />
                     <Button grow label="Accept" onPress={accept} />
                 </Stack>
             </Sheet>

@@ -101,6 +101,7 @@ export default function LeadClass({ entry, when, students, roll, unsaved }) {
                 />
                 {plan && !plan.taught && (
                     <Button
+                        beside
                         label="Teach"
                         icon="play"
                         variant={roll && !unsaved ? 'primary' : 'tint'}

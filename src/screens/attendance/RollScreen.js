@@ -82,7 +82,7 @@ function DayRoll({ course, date, navigation }) {
     );
     const frame = {
         title: courseTitle(course),
-        subtitle: `Attendance${(sheet.unsaved && ' · Not saved') || (roll ? ' · Saved' : '')}`,
+        subtitle: (sheet.unsaved && 'Not saved yet') || (roll ? 'Roll saved' : 'Attendance'),
     };
 
     if (everyone.length === 0)
@@ -122,7 +122,14 @@ function DayRoll({ course, date, navigation }) {
     );
     const footer = (
         <>
-            <Button variant="tint" icon="undo" label="Undo" disabled={!sheet.canUndo} onPress={sheet.undo} />
+            <Button
+                variant="tint"
+                icon="undo"
+                beside
+                label="Undo"
+                disabled={!sheet.canUndo}
+                onPress={sheet.undo}
+            />
             <Button
                 grow
                 icon={justSaved && 'check'}

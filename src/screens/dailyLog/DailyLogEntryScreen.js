@@ -75,7 +75,7 @@ function Entry({ course, student, date, navigation }) {
             subtitle={longDateLabel(date)}
             form={form}
             submitLabel={next ? 'Save and next child' : 'Save'}
-            beside={next && <Button variant="tint" label="Save" onPress={() => form.submit(true)} />}
+            beside={next && <Button variant="tint" beside label="Save" onPress={() => form.submit(true)} />}
         >
             <Chips label="Ate" options={Object.entries(MEALS)} {...field('ate')} />
             <Chips label="Mood" options={Object.entries(MOODS)} {...field('mood')} />

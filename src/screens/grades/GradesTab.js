@@ -11,6 +11,7 @@ import NoStudents from '../../components/students/NoStudents';
 import { useOpenCourse } from '../../context/CourseContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { useHeaderPress } from '../../hooks/useHeaderPress';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useToday } from '../../hooks/useNow';
 import { useStudents } from '../../hooks/useRecords';
 import { useGradebook } from '../../hooks/useReports';
@@ -21,6 +22,8 @@ export default function GradesTab({ navigation }) {
     const course = useOpenCourse();
     const { openSheet } = useOverlays();
     const today = useToday();
+    // The keyboard takes half of a phone, so the grid gets the rest.
+    const typing = useKeyboardShown();
     const everyone = useStudents(course.id);
     const { scale, pages } = useGradebook(course.id);
     const [periodId, setPeriodId] = useState();
@@ -57,11 +60,13 @@ export default function GradesTab({ navigation }) {
     const hasGrid = students.length > 0 && page.assessments.length > 0;
     const content = (
         <>
-            <PeriodSwitch
-                periods={pages.map(({ period }) => period)}
-                value={page.period.id}
-                onChange={setPeriodId}
-            />
+            {!typing && (
+                <PeriodSwitch
+                    periods={pages.map(({ period }) => period)}
+                    value={page.period.id}
+                    onChange={setPeriodId}
+                />
+            )}
             {page.problem && (
                 <Notice
                     tone="late"
@@ -87,20 +92,22 @@ export default function GradesTab({ navigation }) {
                     onRejection={setRejection}
                 />
             )}
+            <Notice message={rejection} />
         </>
     );
     return (
         <ScreenBody
             list={hasGrid}
-            error={rejection}
             footer={
-                <Button
-                    grow
-                    icon="plus"
-                    label="Add assessment"
-                    disabled={page.categories.length === 0}
-                    onPress={editAssessment}
-                />
+                !typing && (
+                    <Button
+                        grow
+                        icon="plus"
+                        label="Add assessment"
+                        disabled={page.categories.length === 0}
+                        onPress={editAssessment}
+                    />
+                )
             }
         >
             {hasGrid ? <PageWidth fill>{content}</PageWidth> : content}

@@ -100,6 +100,7 @@ export default function LessonEditor({ editing, where, onDone }) {
                 <Button
                     variant="tint"
                     icon="undo"
+                    beside
                     label="Undo"
                     disabled={!editing.canUndo}
                     onPress={editing.undo}

@@ -66,6 +66,7 @@ export default function TeachScreen({ course, params, navigation }) {
                 <Button
                     variant="tint"
                     icon={timer.pausedAt ? 'play' : 'pause'}
+                    beside
                     label={timer.pausedAt ? 'Resume' : 'Pause'}
                     onPress={togglePause}
                 />

@@ -71,7 +71,7 @@ export default function MaterialEditor({ saved, material, newImage, onStartAgain
             title={MATERIAL_TYPES[type]}
             form={form}
             submitLabel="Save material"
-            beside={<Button variant="tint" icon="share" {...sharing} />}
+            beside={<Button beside variant="tint" icon="share" {...sharing} />}
         >
             {content}
         </FormScreen>

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import CenteredPage from '../../components/common/CenteredPage';
@@ -28,6 +29,11 @@ export default function SignInScreen({ endedFor }) {
 
     // Fetched while she types. If that fails, submitting tries again and says so.
     useEffect(() => void backend().catch(() => {}), [backend]);
+
+    // Signing in opens Today, not the address where the last account left off.
+    useEffect(() => {
+        if (Platform.OS === 'web') window.history.replaceState(null, '', '/');
+    }, []);
 
     const form = useForm({
         initial: { displayName: '', email: endedFor ?? '', password: '' },

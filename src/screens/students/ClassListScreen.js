@@ -52,7 +52,7 @@ export default function ClassListScreen({ course, params }) {
     if (review) {
         const footer = (
             <>
-                <Button variant="tint" label="Start again" onPress={() => setReview(null)} />
+                <Button variant="tint" beside label="Start again" onPress={() => setReview(null)} />
                 <Button
                     grow
                     label={`Confirm ${countLabel(ticked.length, 'student')}`}

@@ -71,7 +71,12 @@ export default function StudentEditScreen({ course, student, navigation }) {
             submitLabel="Save student"
             beside={
                 !student && (
-                    <Button variant="tint" label="Save and add another" onPress={() => form.submit(true)} />
+                    <Button
+                        variant="tint"
+                        beside
+                        label="Save and add another"
+                        onPress={() => form.submit(true)}
+                    />
                 )
             }
         >

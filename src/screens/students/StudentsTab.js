@@ -64,6 +64,7 @@ export default function StudentsTab({ navigation: { navigate } }) {
         <>
             <Button
                 variant="tint"
+                beside
                 label="Import a list"
                 onPress={() => navigate('ClassList', { courseId: course.id })}
             />

@@ -30,8 +30,7 @@ export function createBackend(firebase) {
         auth,
         call,
         remoteFor: (uid) => createRemote(firebase.db, uid),
-        async deleteAccount(password) {
-            await auth.confirmPassword(password);
+        async deleteAccount() {
             await call('deleteAccount', {}, DELETE_TIMEOUT_MS).catch((cause) => {
                 throw new PlainError(
                     'The account isn’t fully deleted yet. Check your connection and try again.',

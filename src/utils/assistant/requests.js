@@ -25,7 +25,7 @@ const sectionsOf = (plan, scrub) => ({
 export const lessonPlanCall = (plan, scrub, revise) =>
     call('generateLessonPlan', {
         topic: scrub.topic(plan.topic),
-        gradeLevel: scrub.topic(plan.gradeLevel),
+        gradeLevel: scrub.text(plan.gradeLevel),
         context: scrub.text(plan.context),
         durationMin: plan.durationMin,
         revise: revise && {
@@ -41,7 +41,7 @@ export const materialCall = ({ type, prompt, plan }, scrub) =>
         prompt: scrub.text(prompt),
         plan: plan && {
             topic: scrub.topic(plan.topic),
-            gradeLevel: scrub.topic(plan.gradeLevel),
+            gradeLevel: scrub.text(plan.gradeLevel),
             ...sectionsOf(plan, scrub),
         },
     });
@@ -61,7 +61,7 @@ export const firstNameLabels = (students) =>
     );
 
 const courseFigures = ({ course, rows, counts, average, atRisk }, scrub) => ({
-    name: scrub.topic(courseTitle(course)),
+    name: scrub.text(courseTitle(course)),
     studentCount: rows.length,
     attendanceRate: rateOf(counts),
     average,
@@ -78,7 +78,7 @@ export const analysisCall = (reports, scrub) =>
                 level: course.level,
                 scale: scale && { min: scale.min, max: scale.max, passMark: scale.passMark },
                 periods: firstRows(periods).map(({ period, average }) => ({
-                    name: scrub.topic(period.name),
+                    name: scrub.text(period.name),
                     average,
                 })),
                 distribution: scale ? gradeDistribution([report]).bands : [],
@@ -87,7 +87,9 @@ export const analysisCall = (reports, scrub) =>
                     attendanceRate: rateOf(counts),
                     average,
                 })),
-                topics: firstRows(topics).map(({ name }) => scrub.topic(name)),
+                topics: firstRows(topics).map(({ name, planId }) =>
+                    (planId ? scrub.topic : scrub.text)(name),
+                ),
             };
         }),
     });

@@ -88,17 +88,19 @@ export function createScrubber(everyone, classmates = everyone) {
     return { topic: replacer(fullNames, either), text: replacer([...fullNames, ...loneNames], either) };
 }
 
-/** For a page that goes home with one student, and must name no other. */
+/** For a page that goes home with one student, and must name no other. As above, a `topic` keeps lone last names. */
 export function hideClassmates(students, keptStudent) {
-    const rulesFor = (student, replacement) => [
-        ...fullNameRules(student, replacement),
-        ...loneRules(student.firstName, replacement),
-        ...loneRules(student.lastName, replacement),
-    ];
-    return replacer(
-        students.flatMap((student) =>
-            rulesFor(student, student.id === keptStudent.id ? undefined : 'a classmate'),
-        ),
-        ([replacement]) => replacement,
-    );
+    const rulesFor = (loneParts) =>
+        students.flatMap((student) => {
+            const replacement = student.id === keptStudent.id ? undefined : 'a classmate';
+            return [
+                ...fullNameRules(student, replacement),
+                ...loneParts.flatMap((part) => loneRules(student[part], replacement)),
+            ];
+        });
+    const only = ([replacement]) => replacement;
+    return {
+        topic: replacer(rulesFor(['firstName']), only),
+        text: replacer(rulesFor(['firstName', 'lastName']), only),
+    };
 }

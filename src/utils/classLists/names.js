@@ -43,6 +43,8 @@ export function splitName(written) {
     const words = [...(beforeComma ?? '').split(' '), ...suffixes];
     let cut = Math.max(1, words.length - (SUFFIX.test(words.at(-1)) ? 2 : 1));
     while (cut > 1 && PARTICLES.has(words[cut - 1].toLowerCase())) cut -= 1;
+    // A first name may be Al or Van, but is never a small "de".
+    if (cut === 1 && PARTICLES.has(words[0])) cut = 0;
     // "y" joins two last names, so the word before it belongs too.
     if (cut > 1 && words[cut] === 'y') cut -= 1;
     return { firstName: words.slice(0, cut).join(' '), lastName: words.slice(cut).join(' ') };

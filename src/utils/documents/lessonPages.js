@@ -113,11 +113,11 @@ export const catchUpSheet = ({ course, student, plans, hideOthers }) =>
         `Catch-up for ${fullName(student)}`,
         courseTitle(course),
         plans.map((plan) => [
-            html`<h2>${typed(hideOthers(plan.topic))}</h2>
+            html`<h2>${typed(hideOthers.topic(plan.topic))}</h2>
                 <p class="soft">${longDateLabel(plan.date)}</p>`,
-            bulletList(SECTIONS.objectives, plan.objectives.map(hideOthers)),
-            bulletList(SECTIONS.resources, plan.resources.map(hideOthers)),
-            paragraph(EXTRAS.homework, plan.homework && hideOthers(plan.homework)),
+            bulletList(SECTIONS.objectives, plan.objectives.map(hideOthers.text)),
+            bulletList(SECTIONS.resources, plan.resources.map(hideOthers.text)),
+            paragraph(EXTRAS.homework, plan.homework && hideOthers.text(plan.homework)),
         ]),
     );
 

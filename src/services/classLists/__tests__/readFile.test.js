@@ -70,6 +70,13 @@ test('a name already in the course starts unticked, and its namesake ticked', as
     expect(entries.map(({ note }) => note)).toEqual(['Already in this course', undefined]);
 });
 
+test('a last name on its own is not split into two', async () => {
+    expect((await entriesOf('Ana Diaz\nde la Cruz'))[1]).toMatchObject({
+        lastName: 'de la Cruz',
+        ticked: false,
+    });
+});
+
 test('unreadable letters are marked for fixing', async () => {
     expect((await entriesOf(Buffer.from(TABLE, 'latin1'))).map(entryProblem)).toEqual([
         'Fix the unreadable letters',

@@ -48,7 +48,7 @@ test('a last name that is a classmate’s first name stays, and one that is shar
 });
 
 test('a page for one student names no other', () => {
-    expect(hideClassmates(students, students[0])('Isla Brown works with Hugo and Elif Yılmaz')).toBe(
+    expect(hideClassmates(students, students[0]).text('Isla Brown works with Hugo and Elif Yılmaz')).toBe(
         'Isla Brown works with a classmate and a classmate',
     );
 });
@@ -103,6 +103,14 @@ describe('every request', () => {
             expect(JOBS[name].request.safeParse(request).error).toBeUndefined();
         },
     );
+
+    test('keeps a lone last name only in a lesson’s topic', () => {
+        const topics = [{ name: 'Retake for Brown' }, { name: 'Brown bears', planId: 'p' }];
+        expect(analysisCall([{ ...reports[0], topics }], scrub).request.courses[0].topics).toEqual([
+            'Retake for Isla',
+            'Brown bears',
+        ]);
+    });
 
     test('tells namesakes apart by number', () => {
         expect(

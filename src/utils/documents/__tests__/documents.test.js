@@ -46,7 +46,12 @@ test.each(
         plan: planPage(plan, course),
         week: weekPage([{ date, classes }]),
         pack: substitutePack({ date, classes, studentsOf: () => [student] }),
-        catchUp: catchUpSheet({ course, student, plans: [plan], hideOthers: (text) => text }),
+        catchUp: catchUpSheet({
+            course,
+            student,
+            plans: [plan],
+            hideOthers: { topic: String, text: String },
+        }),
         worksheet: worksheetPage({ title: ODD, body: ODD }),
     }),
 )('in the printed %s, text stays text and nothing private appears', (name, { html }) => {
