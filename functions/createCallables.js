@@ -54,8 +54,8 @@ export function createCallables({ model, mediaStore, secrets = [], dailyLimit = 
         ),
         deleteAccount: onCall(
             { timeoutSeconds: 540, memory: '512MiB' },
-            signedInAndLogged('deleteAccount', (caller) =>
-                deleteAccount({ db, auth: getAuth(app), mediaStore }, caller),
+            signedInAndLogged('deleteAccount', (caller, request) =>
+                deleteAccount({ db, auth: getAuth(app), mediaStore }, caller, request),
             ),
         ),
     };

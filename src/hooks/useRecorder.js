@@ -18,6 +18,10 @@ const SHORTEST_MS = 400;
 const mimeTypeOf = async (uri) =>
     Platform.OS === 'web' ? (await (await fetch(uri)).blob()).type.split(';')[0] : 'audio/mp4';
 
+// Asking when it is already allowed could still interrupt the hold on Android.
+const mayRecord = async () =>
+    (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted;
+
 /** Hold-to-record. `onRecorded` gets { base64, mimeType }. `state` is idle, recording, tooShort, failed or denied. */
 export function useRecorder(onRecorded) {
     const { files, onForeground } = useServices();
@@ -27,28 +31,33 @@ export function useRecorder(onRecorded) {
     const take = useRef(null);
 
     async function begin(current) {
-        if (!(await requestRecordingPermissionsAsync()).granted) return setState('denied');
+        if (!(await mayRecord())) return setState('denied');
         // The permission prompt takes the finger off the button.
         if (take.current !== current) return undefined;
         await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
         await recorder.prepareToRecordAsync();
+        current.uri = recorder.uri;
         recorder.record();
         setState('recording');
         return Date.now();
     }
 
-    async function finish(startedAt, send) {
-        await recorder.stop();
-        const { uri } = recorder;
+    async function finish({ uri }, startedAt, send) {
         try {
-            // Left in recording mode, iOS would speak the reply through the earpiece.
-            await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+            // This throws if the screen was left, which has already released the recorder.
+            await recorder.stop();
+            // A browser names the recording only now.
+            ({ uri } = recorder);
             const longEnough = Date.now() - startedAt >= SHORTEST_MS;
             setState(longEnough ? 'idle' : 'tooShort');
             if (longEnough && send)
                 onRecorded({ base64: toBase64(await files.readUri(uri)), mimeType: await mimeTypeOf(uri) });
         } finally {
-            await files.discard(uri);
+            // Left in recording mode, iOS would speak the reply through the earpiece.
+            await Promise.all([
+                files.discard(uri),
+                setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }),
+            ]);
         }
     }
 
@@ -57,7 +66,7 @@ export function useRecorder(onRecorded) {
         take.current = null;
         clearTimeout(current?.limit);
         const startedAt = await current?.started;
-        if (startedAt) await finish(startedAt, send).catch(() => setState('failed'));
+        if (startedAt) await finish(current, startedAt, send).catch(() => setState('failed'));
     });
 
     function start() {

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { Platform, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { createOverlays, OverlayContext } from '../context/OverlayContext';
+import { createOverlays, OverlayContext, useOverlays } from '../context/OverlayContext';
 import { useServices } from '../context/ServicesContext';
 import { useColors } from '../context/ThemeContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -20,9 +20,22 @@ const DOCUMENT_TITLE = {
     formatter: (options, route) => `${options?.title ?? route?.name ?? 'Today'} · Bellbook`,
 };
 
-function Overlays() {
+function UnderOverlays({ children }) {
     const Host = useLaterParts()?.OverlayHost;
-    return Host ? <Host /> : null;
+    const overlays = useOverlays();
+    // Android ignores aria-modal, so TalkBack has to be kept from what lies under a sheet.
+    const covered = useSyncExternalStore(
+        overlays.subscribe,
+        () => Platform.OS === 'android' && Boolean(overlays.getState().sheet),
+    );
+    return (
+        <>
+            <View style={{ flex: 1 }} collapsable={false} aria-hidden={covered}>
+                {children}
+            </View>
+            {Host && <Host />}
+        </>
+    );
 }
 
 /** Once Today is showing, brings in what was left out to open it quickly. A step that fails runs again on reconnecting. */
@@ -63,13 +76,19 @@ export default function RootNavigator() {
     return (
         <OverlayContext value={overlays}>
             <NavigationContainer linking={LINKING} theme={theme} documentTitle={DOCUMENT_TITLE}>
-                <Stack.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
-                    <Stack.Screen name="Tabs" component={AppTabs} />
-                    {Object.entries(PUSHED).map(([name, { title }]) => (
-                        <Stack.Screen key={name} name={name} component={LaterScreen} options={{ title }} />
-                    ))}
-                </Stack.Navigator>
-                <Overlays />
+                <UnderOverlays>
+                    <Stack.Navigator screenLayout={screenLayout} screenOptions={screenOptions}>
+                        <Stack.Screen name="Tabs" component={AppTabs} />
+                        {Object.entries(PUSHED).map(([name, { title }]) => (
+                            <Stack.Screen
+                                key={name}
+                                name={name}
+                                component={LaterScreen}
+                                options={{ title }}
+                            />
+                        ))}
+                    </Stack.Navigator>
+                </UnderOverlays>
             </NavigationContainer>
         </OverlayContext>
     );

@@ -128,7 +128,7 @@ function createSession(services) {
                 if (!account || sync) return;
                 // The deletion may have been cut short, and nothing else can finish it once this device signs out.
                 const onAccountDeleted = () =>
-                    Promise.allSettled([backend.deleteAccount()]).then(() =>
+                    Promise.allSettled([backend.deleteAccount(account.uid)]).then(() =>
                         enqueue(() => eraseDeletedAccount(account.uid)),
                     );
                 sync = startSync({
@@ -164,7 +164,7 @@ function createSession(services) {
             const { uid } = state.user;
             const backend = await services.backend();
             await backend.auth.confirmPassword(password);
-            await backend.deleteAccount();
+            await backend.deleteAccount(uid);
             await enqueue(() => eraseDeletedAccount(uid));
         },
     };

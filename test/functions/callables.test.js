@@ -83,9 +83,15 @@ test('calls made at the same moment can’t pass the daily limit', async () => {
     expect(await call('improveObservation', IDEA, teacher)).toBe('OK');
 });
 
+test('a deletion meant for one account deletes neither it nor the one now signed in', async () => {
+    const [meant, signedIn] = [await newTeacher(), await newTeacher()];
+    expect(await call('deleteAccount', { uid: meant.uid }, signedIn)).toBe('INVALID_ARGUMENT');
+    expect([await taskCount(meant), await taskCount(signedIn)]).toEqual([1, 1]);
+});
+
 test('a deleted account’s token gets nothing more from the assistant', async () => {
     const teacher = await newTeacher();
-    expect(await call('deleteAccount', {}, teacher)).toBe('OK');
+    expect(await call('deleteAccount', { uid: teacher.uid }, teacher)).toBe('OK');
     expect(await call('improveObservation', IDEA, teacher)).toBe('PERMISSION_DENIED');
     expect([await taskCount(teacher), (await teacher.document.get()).exists]).toEqual([0, false]);
 });
@@ -100,7 +106,7 @@ test('deletion wants a recent password, can be run again after a failure, and to
         token: { auth_time: Date.now() / 1000 - secondsAgo },
     });
 
-    await expect(deleteAccount({ ...admin, mediaStore }, signedIn(3600))).rejects.toMatchObject({
+    await expect(deleteAccount({ ...admin, mediaStore }, signedIn(3600), leaving)).rejects.toMatchObject({
         reason: 'password-needed',
     });
     expect(await taskCount(leaving)).toBe(1);
@@ -108,12 +114,13 @@ test('deletion wants a recent password, can be run again after a failure, and to
         deleteAccount(
             { ...admin, mediaStore: { ...mediaStore, remove: () => Promise.reject(new Error('Cut off')) } },
             signedIn(1),
+            leaving,
         ),
     ).rejects.toThrow('Cut off');
     expect((await admin.auth.getUser(leaving.uid)).uid).toBe(leaving.uid);
 
-    await deleteAccount({ ...admin, mediaStore }, signedIn(3600));
-    await deleteAccount({ ...admin, mediaStore }, signedIn(1));
+    await deleteAccount({ ...admin, mediaStore }, signedIn(3600), leaving);
+    await deleteAccount({ ...admin, mediaStore }, signedIn(1), leaving);
     await expect(admin.auth.getUser(leaving.uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     expect([await taskCount(leaving), await taskCount(staying), await mediaStore.list()]).toEqual([
         0,

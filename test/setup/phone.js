@@ -27,6 +27,7 @@ jest.mock('expo-audio', () => {
         RecordingPresets: {},
         useAudioRecorder: () => recorder,
         requestRecordingPermissionsAsync: jest.fn(),
+        getRecordingPermissionsAsync: async () => ({ granted: false }),
         setAudioModeAsync: jest.fn(),
     };
 });

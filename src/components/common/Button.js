@@ -46,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
         justifyContent: 'center',
         gap: SPACE.sm,
         minHeight: 48,
-        maxWidth: '100%',
+        flexShrink: 1,
         paddingHorizontal: SPACE.lg,
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.md,

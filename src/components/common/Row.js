@@ -37,7 +37,7 @@ export default function Row({
                 barred && styles.barred,
                 action && [styles.grow, { flexBasis: flexBasis + SPACE.xxl, paddingRight: 0 }],
             ]}
-            onPress={onPress}
+            {...(onPress && { onPress })}
             {...rest}
         >
             {barred && (

@@ -18,6 +18,7 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
     const dispatch = useDispatch();
     const open = useOpen();
     const [inputs] = useState(() => new Map());
+    const [edited, setEdited] = useState();
     const namesakes = useMemo(() => withSharedShortNames(students), [students]);
 
     // Resolves to whether the cell should let go of what was typed: a failed write keeps it for another try.
@@ -80,6 +81,7 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
         <Grid
             label="Gradebook"
             startAtEnd
+            editedRow={students.indexOf(edited)}
             headingHeight={60}
             rows={students}
             rowKey={({ id }) => id}
@@ -103,6 +105,7 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
                         inputs={inputs}
                         onCommit={commit}
                         onEnter={moveDown}
+                        onFocus={setEdited}
                     />
                 ),
             }}

@@ -7,7 +7,16 @@ import { parseNumber } from '../../utils/common/values';
 import { scoreProblem } from '../../utils/grades/evaluation';
 import Input from '../fields/Input';
 
-export default memo(function ScoreCell({ student, assessment, score, scale, inputs, onCommit, onEnter }) {
+export default memo(function ScoreCell({
+    student,
+    assessment,
+    score,
+    scale,
+    inputs,
+    onCommit,
+    onEnter,
+    onFocus,
+}) {
     const styles = useStyles();
     const [typed, setTyped] = useState(null);
     const input = useRef(null);
@@ -48,6 +57,7 @@ export default memo(function ScoreCell({ student, assessment, score, scale, inpu
             placeholder="·"
             value={typed ?? String(score ?? '')}
             onChange={setTyped}
+            onFocus={() => onFocus(student)}
             onBlur={commit}
             onSubmitEditing={submit}
             style={[styles.cell, !editing && score < scale.passMark && styles.failing]}

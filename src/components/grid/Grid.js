@@ -24,6 +24,7 @@ export default function Grid({
     total,
     headingHeight = TOUCH,
     startAtEnd,
+    editedRow,
 }) {
     const styles = useStyles();
     const screen = useLayout();
@@ -80,8 +81,10 @@ export default function Grid({
         </>
     );
 
+    // The rows drawn never shrink with the keyboard, or the cell being typed in could go with them.
     const measure = ({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ width: layout.width - 2, height: layout.height });
+        layout.width > 0 &&
+        setSize((old) => ({ width: layout.width - 2, height: Math.max(old.height, layout.height) }));
     const height = headingHeight * grow + rows.length * rowHeight;
     return (
         <View style={[styles.frame, { height: height + 2 }]} onLayout={measure}>
@@ -92,6 +95,7 @@ export default function Grid({
                 overflow={overflow * cellWidth}
                 insets={{ top: headingHeight * grow, left: leadWidth, right: totalWidth }}
                 startAtEnd={startAtEnd}
+                editedAt={editedRow * rowHeight}
                 onScroll={onScroll}
             >
                 <Pinned edge="top" style={[styles.line, styles.headings, { height: headingHeight * grow }]}>
@@ -108,7 +112,7 @@ export default function Grid({
                     >
                         {line(
                             lead.render(rows[index]),
-                            (column) => cell.render(rows[index], column, index),
+                            (column) => cell.render(rows[index], column),
                             total.render(rows[index]),
                         )}
                     </Box>

@@ -1,5 +1,7 @@
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { Animated } from 'react-native';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { TOUCH } from '../../theme/theme';
 
 const PinContext = createContext(null);
 
@@ -8,9 +10,23 @@ export function Pinned({ edge, style, children }) {
     return <Animated.View style={[style, useContext(PinContext)[edge]]}>{children}</Animated.View>;
 }
 
-export default function GridScroller({ label, width, height, overflow, startAtEnd, onScroll, children }) {
+export default function GridScroller({
+    label,
+    width,
+    height,
+    overflow,
+    startAtEnd,
+    editedAt,
+    onScroll,
+    children,
+}) {
     const [offset] = useState(() => new Animated.ValueXY());
     const across = useRef(null);
+    const down = useRef(null);
+    const keyboardHeight = useKeyboardHeight();
+    useEffect(() => {
+        if (keyboardHeight > 0 && editedAt >= 0) down.current.scrollTo({ y: Math.max(0, editedAt - TOUCH) });
+    }, [keyboardHeight, editedAt]);
     const pins = useMemo(
         () => ({
             top: { transform: [{ translateY: offset.y }] },
@@ -30,7 +46,7 @@ export default function GridScroller({ label, width, height, overflow, startAtEn
     });
 
     return (
-        <Animated.ScrollView aria-label={label} {...scrolling('y')}>
+        <Animated.ScrollView ref={down} aria-label={label} {...scrolling('y')}>
             <Animated.ScrollView
                 ref={across}
                 horizontal

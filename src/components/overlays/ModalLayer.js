@@ -6,7 +6,11 @@ export const SheetInput = BottomSheetTextInput;
 
 // Not a native Modal: iOS can't show a share or print dialog while one is closing.
 export default function ModalLayer({ onRequestClose, children }) {
-    useEffect(() => Keyboard.dismiss, []);
+    // A sheet makes room only for a keyboard that its own fields raised.
+    useEffect(() => {
+        Keyboard.dismiss();
+        return Keyboard.dismiss;
+    }, []);
     useEffect(() => {
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
             onRequestClose();

@@ -1,6 +1,9 @@
 import { memo, useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 import { useOverlays } from '../../context/OverlayContext';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { nextPaint } from '../../services/nextPaint';
 import SheetFrame from './SheetFrame';
 import ToastCard from './ToastCard';
@@ -14,12 +17,15 @@ function show({ message, failed, onUndo }) {
         sonner.dismiss();
         onUndo();
     }
+    AccessibilityInfo.announceForAccessibility(message);
     sonner.custom(<ToastCard message={message} failed={failed} onUndo={onUndo && undo} />, {
         duration: failed || onUndo ? DECIDE_MS : GLANCE_MS,
     });
 }
 
 const Toasts = memo(function Toasts() {
+    const { bottom } = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardHeight();
     const overlays = useOverlays();
     const toast = useSyncExternalStore(overlays.subscribe, () => overlays.getState().toast);
     useEffect(() => {
@@ -31,7 +37,9 @@ const Toasts = memo(function Toasts() {
     return (
         <Toaster
             position="bottom-center"
-            offset={ABOVE_THE_FOOTER}
+            offset={ABOVE_THE_FOOTER + bottom + keyboardHeight}
+            // On iOS that overlay would keep VoiceOver from the app while a toast shows.
+            fullWindowOverlay={false}
             visibleToasts={1}
             swipeToDismissDirection="left"
         />

@@ -11,7 +11,7 @@ import NoStudents from '../../components/students/NoStudents';
 import { useOpenCourse } from '../../context/CourseContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { useHeaderPress } from '../../hooks/useHeaderPress';
-import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useToday } from '../../hooks/useNow';
 import { useStudents } from '../../hooks/useRecords';
 import { useGradebook } from '../../hooks/useReports';
@@ -23,7 +23,7 @@ export default function GradesTab({ navigation }) {
     const { openSheet } = useOverlays();
     const today = useToday();
     // The keyboard takes half of a phone, so the grid gets the rest.
-    const typing = useKeyboardShown();
+    const typing = useKeyboardHeight() > 0;
     const everyone = useStudents(course.id);
     const { scale, pages } = useGradebook(course.id);
     const [periodId, setPeriodId] = useState();

@@ -30,8 +30,8 @@ export function createBackend(firebase) {
         auth,
         call,
         remoteFor: (uid) => createRemote(firebase.db, uid),
-        async deleteAccount() {
-            await call('deleteAccount', {}, DELETE_TIMEOUT_MS).catch((cause) => {
+        async deleteAccount(uid) {
+            await call('deleteAccount', { uid }, DELETE_TIMEOUT_MS).catch((cause) => {
                 throw new PlainError(
                     'The account isn’t fully deleted yet. Check your connection and try again.',
                     { cause },

@@ -18,7 +18,7 @@ export const html = (strings, ...values) =>
 
 const STYLE = `
     @page { margin: 14mm; }
-    body { font: 10.5pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; margin: 0; }
+    body { font: 10.5pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: #000; margin: 0 1pt; }
     h1, h2 { font-family: Georgia, serif; margin: 0; overflow-wrap: anywhere; }
     h1 { font-size: 20pt; }
     h2 { font-size: 14pt; margin-top: 16pt; }
@@ -30,11 +30,11 @@ const STYLE = `
     .typed { white-space: pre-wrap; overflow-wrap: anywhere; unicode-bidi: plaintext; }
     .new-page { break-before: page; }
     table { border-collapse: collapse; width: 100%; margin-top: 6pt; }
-    th, td { border: 0.5pt solid #888; padding: 3pt 5pt; text-align: left; vertical-align: top; }
+    th, td { border: 0.5pt solid #888; padding: 3pt 5pt; text-align: left; vertical-align: top; min-width: 64pt; }
     tr { break-inside: avoid; }
-    .fit { width: 1%; white-space: nowrap; }
+    .fit { width: 1%; min-width: 0; white-space: nowrap; }
     .register { font-size: 8pt; line-height: 1.25; }
-    .register th, .register td { padding: 2pt 1pt; text-align: center; }
+    .register th, .register td { padding: 2pt 1pt; text-align: center; min-width: 9pt; }
     .register tr > :first-child { text-align: left; padding-left: 4pt; min-width: 70pt; }
     .register .P { color: #666; }
     .register .A, .register .L, .register .E { font-weight: bold; }

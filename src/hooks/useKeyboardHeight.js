@@ -8,4 +8,6 @@ function subscribe(listener) {
     return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export const useKeyboardShown = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+/** Zero while the keyboard is down, and always in a browser. */
+export const useKeyboardHeight = () =>
+    useSyncExternalStore(subscribe, () => (Keyboard.isVisible() ? Keyboard.metrics().height : 0));
