@@ -97,12 +97,12 @@ service cloud.firestore {
       match /courses/{id} {
         allow create, update: if winsAsParent(id) && (tombstone() || (
           live(['teacherId', 'name', 'level', 'group', 'schoolYear', 'createdAt', 'slots', 'startsOn',
-            'endsOn', 'weekAOn', 'color', 'archived', 'rollReminders', 'catchUp'])
+            'endsOn', 'weekAOn', 'slotsSince', 'color', 'archived', 'rollReminders', 'catchUp'])
           && sent().teacherId == uid && text(sent().name, 1, 80)
           && sent().level in ['preschool', 'elementary', 'middle', 'high', 'university']
           && text(sent().group, 0, 40) && text(sent().schoolYear, 0, 40) && sent().createdAt is int
           && items(sent().get('slots', []), 120)
-          && maybeDate('startsOn') && maybeDate('endsOn') && maybeDate('weekAOn')
+          && maybeDate('startsOn') && maybeDate('endsOn') && maybeDate('weekAOn') && maybeDate('slotsSince')
           && sent().get('color', 'teal') in ['teal', 'rust', 'plum', 'olive', 'indigo', 'rose', 'ochre', 'slate']
           && maybeFlag('archived') && maybeFlag('rollReminders') && maybeFlag('catchUp')));
       }

@@ -69,6 +69,7 @@ export const ENTITIES = {
             startsOn: optional(date),
             endsOn: optional(date),
             weekAOn: optional(date),
+            slotsSince: optional(date),
             color: optional(oneOf(COURSE_COLORS)),
             archived: optional(flag),
             rollReminders: optional(flag),

@@ -2,7 +2,7 @@ import { NEEDS_CONNECTION, PlainError } from '../utils/common/errors';
 
 const TIMEOUT_MS = 30_000;
 
-export const COULD_NOT_GENERATE = "Couldn't generate; try again";
+const COULD_NOT_GENERATE = "Couldn't generate; try again";
 
 /** Sends a { name, request } from utils/assistant/requests. It rejects only with words for the teacher. */
 export async function askAssistant({ backend, network }, { name, request }) {

@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 /** Where files wait while another app is given them. */
 export const sharedCache = () => new Directory(Paths.cache, 'shared');
 
-export function deleteIfPresent(entry) {
+function deleteIfPresent(entry) {
     if (entry.exists) entry.delete();
 }
 

@@ -1,7 +1,7 @@
 // Device writes are not atomic, so each file has two slots: one holds the last good copy while the other
 // is written. A slot is `key.a.json` or `key.b.json`, holding { format, sequence, data }.
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const SLOT_NAME = /^(.+)\.([ab])\.json$/;
 const HEADER = /^\{"format":(\d+)(?:,"sequence":(\d+))?/;

@@ -44,7 +44,13 @@ test('checks 3, 4, 5 and 7: weights, a weighted average, a score out of range, a
     await enter('Ana Rossi, One', '11');
     await t.sees(/Enter a score from 0 to 10/);
     await expect(t.field('Ana Rossi, One')).toHaveValue('8');
+    // The correction replaces the old score rather than joining onto it.
+    await page.keyboard.type('8');
+    await expect(t.field('Ana Rossi, One')).toHaveValue('8');
+    await enter('Ana Rossi, Two', '55');
     await enter('Ben Okafor, One', '3,5');
+    await expect(page.getByTestId('Average of Ben Okafor')).toHaveText('3.50');
+    await t.sees(/“55” wasn’t saved for Ana Rossi/);
 
     await t.tab('Analysis');
     await t.sees('Average 3.50 is below the pass mark of 5');

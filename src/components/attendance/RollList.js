@@ -9,12 +9,13 @@ import MarkSheet from './MarkSheet';
 import RollRow from './RollRow';
 
 /** Each row reads its own mark from the draft, so a tap draws one row again and not the list. */
-export default memo(function RollList({ draftKey, date, students, roll, rolls, change, header }) {
+export default memo(function RollList({ draftKey, date, students, roll, rolls, change, header, onSignedIn }) {
     const { openSheet } = useOverlays();
     const earlier = useMemo(() => rolls.filter((other) => other.date < date), [rolls, date]);
 
     const onTap = useStableCallback((student, status) => {
         tick();
+        if (status) onSignedIn();
         change((edits) =>
             status ? setMark(roll, edits, student.id, { status }) : cycleMark(roll, edits, student.id),
         );

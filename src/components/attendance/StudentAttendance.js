@@ -33,7 +33,7 @@ export default function StudentAttendance({
     return (
         <>
             <Card>
-                <RangeButton label={range.label} onPress={onChooseRange} />
+                <RangeButton label={`Attendance · ${range.label}`} onPress={onChooseRange} />
                 <Stack gap="none">
                     <Stack row wrap gap="sm">
                         <Text variant="figure" style={{ flexGrow: 1 }}>

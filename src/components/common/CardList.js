@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../../theme/theme';
@@ -38,6 +38,7 @@ export default function CardList({
     reuseRows,
 }) {
     const styles = useStyles();
+    const [scrolled, setScrolled] = useState(false);
     const entries = useMemo(() => entriesOf(sections, keyOf, reuseRows), [sections, keyOf, reuseRows]);
 
     const renderEntry = ({ item: { title, action, item, first, last } }) =>
@@ -58,8 +59,10 @@ export default function CardList({
             ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
             contentContainerStyle={styles.content}
             initialNumToRender={rowsInView}
-            maxToRenderPerBatch={6}
-            windowSize={5}
+            // Little is drawn ahead until she scrolls, so that the first taps have the thread to themselves.
+            onScroll={() => setScrolled(true)}
+            maxToRenderPerBatch={scrolled ? 20 : 6}
+            windowSize={scrolled ? 21 : 5}
             keyboardShouldPersistTaps="handled"
             // Clipping takes the focus from a field on Android.
             removeClippedSubviews={false}

@@ -10,6 +10,8 @@ const FIT_ON_A_PHONE = 5;
 /** `options` maps each value to its label. */
 export default function TextTabs({ options, value, onChange }) {
     const styles = useStyles();
+    const crowded = Object.keys(options).length > FIT_ON_A_PHONE;
+    const [plain, strong] = crowded ? ['small', 'smallStrong'] : ['tab', 'tabStrong'];
     const scroller = useRef(null);
     const offsets = useRef({});
     const reveal = (option) =>
@@ -21,10 +23,7 @@ export default function TextTabs({ options, value, onChange }) {
             role="tablist"
             showsHorizontalScrollIndicator={false}
             style={styles.bar}
-            contentContainerStyle={[
-                styles.tabs,
-                Object.keys(options).length > FIT_ON_A_PHONE && styles.crowded,
-            ]}
+            contentContainerStyle={[styles.tabs, crowded && styles.crowded]}
         >
             {Object.entries(options).map(([option, label]) => {
                 const selected = option === value;
@@ -45,7 +44,7 @@ export default function TextTabs({ options, value, onChange }) {
                             }}
                             style={[styles.tab, selected && styles.selected]}
                         >
-                            <Text variant={selected ? 'tabStrong' : 'tab'} tone={selected ? 'text' : 'soft'}>
+                            <Text variant={selected ? strong : plain} tone={selected ? 'text' : 'soft'}>
                                 {label}
                             </Text>
                         </Touchable>
@@ -59,8 +58,7 @@ export default function TextTabs({ options, value, onChange }) {
 const useStyles = themedStyles((colors) => ({
     bar: { flexGrow: 0, marginHorizontal: -SPACE.edge, borderBottomWidth: 1, borderBottomColor: colors.line },
     tabs: { gap: SPACE.lg - 1, paddingHorizontal: SPACE.edge },
-    // Closer together, so that the last one shows at the edge and invites a scroll.
-    crowded: { gap: 10 },
+    crowded: { gap: 9, paddingHorizontal: 10 },
     tab: {
         minHeight: TOUCH,
         minWidth: TOUCH,

@@ -28,7 +28,6 @@ import FileCheck from '@lucide/icons/icons/file-check';
 import FileText from '@lucide/icons/icons/file-text';
 import GripVertical from '@lucide/icons/icons/grip-vertical';
 import Image from '@lucide/icons/icons/image';
-import LayoutTemplate from '@lucide/icons/icons/layout-template';
 import Lightbulb from '@lucide/icons/icons/lightbulb';
 import ListChecks from '@lucide/icons/icons/list-checks';
 import LogOut from '@lucide/icons/icons/log-out';
@@ -105,7 +104,6 @@ export const ICONS = {
     swap: ArrowLeftRight,
     table: Table,
     tasks: ListChecks,
-    template: LayoutTemplate,
     today: Sun,
     trash: Trash,
     undo: Undo2,

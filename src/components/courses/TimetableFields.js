@@ -1,4 +1,5 @@
 import { useOverlays } from '../../context/OverlayContext';
+import { useActiveCourses } from '../../hooks/useRecords';
 import { shortWeekdayLabel } from '../../utils/common/dateLabels';
 import { shiftDate } from '../../utils/common/dates';
 import { removeAt } from '../../utils/common/lists';
@@ -16,7 +17,8 @@ import ClassTimeSheet from './ClassTimeSheet';
 
 export default function TimetableFields({ form: { values, errors, set, field }, today }) {
     const { openSheet } = useOverlays();
-    const { classTimes, weekAOn = today } = values;
+    const othersWeekA = useActiveCourses().find((course) => course.weekAOn)?.weekAOn;
+    const { classTimes, weekAOn = othersWeekA ?? today } = values;
     const thisWeek = weekLetter({ weekAOn, slots: toSlots(classTimes) }, today);
 
     function edit(index) {
@@ -64,6 +66,7 @@ export default function TimetableFields({ form: { values, errors, set, field }, 
             {classTimes.some(({ week }) => week) && (
                 <Chips
                     label="This week is"
+                    hint="For all your courses."
                     options={[
                         ['A', 'Week A'],
                         ['B', 'Week B'],

@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { saveRecord } from '../../store/edit';
 import { deleteWithChildren } from '../../store/sweep';
+import { isWithin } from '../../utils/common/dates';
 import { problemsOf } from '../../utils/records/fields';
 import Button from '../common/Button';
 import Chips from '../fields/Chips';
@@ -42,15 +43,27 @@ export default function AssessmentSheet({ page: { period, categories }, assessme
                 assessment && <Button variant="danger" label="Delete assessment" onPress={confirmDelete} />
             }
         >
-            {({ field }) => (
+            {({ field, values, submit }) => (
                 <>
-                    <TextField label="Name" placeholder="e.g. Quiz 1" {...field('name')} />
+                    <TextField
+                        label="Name"
+                        placeholder="e.g. Quiz 1"
+                        onSubmitEditing={() => submit()}
+                        {...field('name')}
+                    />
                     <Chips
                         label="Category"
                         options={categories.map(({ id, name }) => [id, name])}
                         {...field('categoryId')}
                     />
-                    <DateField label="Date" {...field('date')} />
+                    <DateField
+                        label="Date"
+                        hint={
+                            !isWithin(values.date, period.startDate, period.endDate) &&
+                            `This is outside ${period.name}, but will count towards it.`
+                        }
+                        {...field('date')}
+                    />
                 </>
             )}
         </FormSheet>

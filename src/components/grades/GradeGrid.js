@@ -6,6 +6,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { saveRecord } from '../../store/edit';
 import { messageOf } from '../../utils/common/errors';
 import { fullName, withSharedShortNames } from '../../utils/common/names';
+import { parseNumber } from '../../utils/common/values';
 import { averageLabel } from '../../utils/grades/averages';
 import { scoreProblem } from '../../utils/grades/evaluation';
 import Text from '../common/Text';
@@ -21,11 +22,13 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
     const [edited, setEdited] = useState();
     const namesakes = useMemo(() => withSharedShortNames(students), [students]);
 
-    // Resolves to whether the cell should let go of what was typed: a failed write keeps it for another try.
-    const commit = useStableCallback(async (student, assessment, score, typed) => {
+    // `letGo` has the cell drop what was typed. A failed write keeps it, for another try.
+    const commit = useStableCallback(async (student, assessment, typed, letGo) => {
+        const cell = `${assessment.id} ${student.id}`;
+        const score = parseNumber(typed);
         const problem = scoreProblem(score, scale);
-        onRejection(problem && `“${typed}” wasn’t saved for ${fullName(student)}. ${problem}.`);
-        if (problem) return true;
+        onRejection(cell, problem && `“${typed}” wasn’t saved for ${fullName(student)}. ${problem}.`);
+        if (problem) return letGo();
         try {
             await dispatch(
                 saveRecord('grades', undefined, {
@@ -35,10 +38,9 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
                     score,
                 }),
             );
-            return true;
+            return letGo();
         } catch (error) {
-            onRejection(messageOf(error));
-            return false;
+            return onRejection(cell, messageOf(error));
         }
     });
 

@@ -1,7 +1,8 @@
-import { memo, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { memo, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { AppState, Platform } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { useStableCallback } from '../../hooks/useStableCallback';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import { fullName } from '../../utils/common/names';
 import { parseNumber } from '../../utils/common/values';
 import { scoreProblem } from '../../utils/grades/evaluation';
@@ -22,9 +23,9 @@ export default memo(function ScoreCell({
     const input = useRef(null);
     const key = `${assessment.id} ${student.id}`;
 
-    const commit = useStableCallback(async () => {
-        if (typed !== null && (await onCommit(student, assessment, parseNumber(typed), typed)))
-            setTyped((now) => (now === typed ? null : now));
+    const commit = useStableCallback(() => {
+        if (typed !== null)
+            onCommit(student, assessment, typed, () => setTyped((now) => (now === typed ? null : now)));
     });
 
     // A score is also kept when its cell scrolls out of the grid or the app is put away.
@@ -40,6 +41,16 @@ export default memo(function ScoreCell({
         const subscription = editing ? AppState.addEventListener('change', commit) : undefined;
         return () => subscription?.remove();
     }, [editing, commit]);
+
+    useUnloadGuard(editing);
+
+    // The old score comes back selected after a refusal, or the correction would be typed onto its end.
+    useLayoutEffect(() => {
+        const field = input.current;
+        if (editing || !field.isFocused()) return;
+        if (Platform.OS === 'web') field.select();
+        else field.setSelection(0, String(score ?? '').length);
+    }, [editing, score]);
 
     // Moving on commits, through the blur. A refused score keeps the focus here instead.
     const submit = () => (scoreProblem(parseNumber(typed), scale) ? commit() : onEnter(student, assessment));

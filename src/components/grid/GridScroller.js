@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { TOUCH } from '../../theme/theme';

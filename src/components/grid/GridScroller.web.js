@@ -30,6 +30,7 @@ export default function GridScroller({
             style={{
                 overflow: 'auto',
                 overflowX: overflow > 0 ? 'auto' : 'hidden',
+                overscrollBehavior: 'contain',
                 scrollbarWidth: 'thin',
                 scrollPadding: `${insets.top}px ${insets.right}px 0 ${insets.left}px`,
             }}

@@ -1,5 +1,6 @@
 import { memo, useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast as sonner, Toaster } from 'sonner-native';
 import { useOverlays } from '../../context/OverlayContext';
@@ -41,6 +42,7 @@ const Toasts = memo(function Toasts() {
             // On iOS that overlay would keep VoiceOver from the app while a toast shows.
             fullWindowOverlay={false}
             visibleToasts={1}
+            animation={{ enter: FadeIn, exit: FadeOut }}
             swipeToDismissDirection="left"
         />
     );

@@ -10,10 +10,13 @@ import Section from '../common/Section';
 import Text from '../common/Text';
 
 // The assistant knew namesakes only as "Ana 1" and "Ana 2", so the teacher is told which is which.
-function namesakeKey({ course, rows, atRisk }) {
+function namesakeKey({ course, rows, atRisk }, said) {
     const labels = firstNameLabels(rows.map(({ student }) => student));
     return atRisk
-        .filter(({ student }) => labels.get(student.id) !== student.firstName)
+        .filter(
+            ({ student }) =>
+                labels.get(student.id) !== student.firstName && said.includes(labels.get(student.id)),
+        )
         .map(({ student }) => `${labels.get(student.id)} in ${courseTitle(course)} is ${fullName(student)}.`);
 }
 
@@ -23,7 +26,11 @@ export default function Insights({ reports }) {
 
     async function ask() {
         const reply = await assistant.ask((scrub) => analysisCall(reports, scrub));
-        if (reply) setInsights({ ...reply, key: reports.flatMap(namesakeKey).join(' ') });
+        if (reply)
+            setInsights({
+                ...reply,
+                key: reports.flatMap((report) => namesakeKey(report, JSON.stringify(reply))).join(' '),
+            });
     }
 
     if (!insights)

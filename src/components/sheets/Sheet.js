@@ -1,5 +1,6 @@
 import { useContext, useEffect } from 'react';
 import { SheetContext } from '../../context/OverlayContext';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import IconButton from '../common/IconButton';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
@@ -8,6 +9,7 @@ import Text from '../common/Text';
 export default function Sheet({ title, subtitle, unsaved = false, children }) {
     const { setUnsaved, requestClose } = useContext(SheetContext);
     useEffect(() => setUnsaved(unsaved), [setUnsaved, unsaved]);
+    useUnloadGuard(unsaved);
     return (
         <Stack>
             <Stack row top>

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
+import { useUnloadGuard } from '../../hooks/useUnloadGuard';
 import ConfirmSheet from './ConfirmSheet';
 
 /** Asks before a screen with `unsaved` work is left. Returns `leave`, which goes back, or runs `go`, without asking. */
@@ -25,12 +25,7 @@ export function useLeaveGuard(unsaved) {
             );
     });
 
-    useEffect(() => {
-        if (!unsaved || Platform.OS !== 'web') return undefined;
-        const ask = (event) => event.preventDefault();
-        window.addEventListener('beforeunload', ask);
-        return () => window.removeEventListener('beforeunload', ask);
-    }, [unsaved]);
+    useUnloadGuard(unsaved);
 
     return (go = navigation.goBack) => {
         allowed.current = true;

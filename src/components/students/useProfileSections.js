@@ -12,10 +12,11 @@ import { keepsDailyLog } from '../../utils/courses/courses';
 import { changeNoticed, logSummary, timelineOf } from '../../utils/dailyLog/dailyLog';
 import { averageLabel, choosePage } from '../../utils/grades/averages';
 import { gradeRisk } from '../../utils/reports/courseReport';
+import Card from '../common/Card';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
 
-/** The profile's averages, observations, daily log and notes, and the `flags` of { label, tone, reason } above them. */
+/** The profile's averages, observations, daily log and notes, with the `alert` and `flags` above them. */
 export function useProfileSections(course, student, counts) {
     const { navigate } = useNavigation();
     const open = useOpen();
@@ -30,14 +31,7 @@ export function useProfileSections(course, student, counts) {
     const reason = gradeRisk(choosePage(pages, undefined, today)?.averageOf(student.id), scale);
     const flags = hasLeft(student, today)
         ? [{ label: `Left ${fullDateLabel(student.leftOn)}`, tone: 'soft' }]
-        : [
-              (reason || isBelowGoal(counts)) && { label: 'At risk', tone: 'absent', reason },
-              changeNoticed(logs) && {
-                  label: 'Change noticed',
-                  tone: 'late',
-                  reason: 'Sad, upset or not eating on the last three logged days',
-              },
-          ];
+        : [(reason || isBelowGoal(counts)) && { label: 'At risk', tone: 'absent', reason }];
 
     const averageRow = ({ period, problem, averageOf }) => {
         const average = averageOf(student.id);
@@ -82,6 +76,15 @@ export function useProfileSections(course, student, counts) {
     });
     return {
         flags: flags.filter(Boolean),
+        alert: changeNoticed(logs) && (
+            <Card rows>
+                <Row
+                    plain
+                    title="Sad, upset or not eating on the last three logged days"
+                    trailing={<Pill tone="late" label="Change noticed" />}
+                />
+            </Card>
+        ),
         sections: [
             section('Averages', pages, averageRow),
             section('Observations', observations, observationRow),

@@ -95,7 +95,10 @@ export default function LeadClass({ entry, when, students, roll, unsaved }) {
             <Stack row wrap gap="sm">
                 <Button
                     grow
-                    label={roll ? 'Edit attendance' : 'Take attendance'}
+                    label={
+                        (students.length === 0 && 'Add students') ||
+                        (roll ? 'Edit attendance' : 'Take attendance')
+                    }
                     variant={roll && !unsaved ? 'tint' : 'primary'}
                     onPress={() => open.roll(course.id, date)}
                 />

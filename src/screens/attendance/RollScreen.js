@@ -15,14 +15,17 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
+import { useRecords } from '../../hooks/useRecords';
 import { useRollDraft } from '../../hooks/useRollDraft';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { confirmSaved } from '../../services/haptics';
 import { nextPaint } from '../../services/nextPaint';
 import { saveRoll } from '../../store/changes/attendance';
 import { NO_EDITS } from '../../utils/attendance/rollEdits';
-import { fullName } from '../../utils/common/names';
-import { foldText } from '../../utils/common/text';
+import { searchByName } from '../../utils/common/names';
+import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
+import { dayOffOn } from '../../utils/timetable/meetings';
 
 function DayRoll({ course, date, navigation }) {
     const dispatch = useDispatch();
@@ -34,13 +37,7 @@ function DayRoll({ course, date, navigation }) {
     const [justSaved, setJustSaved] = useState(false);
     const openMenu = useRollMenu(sheet, navigation.goBack);
     const [query, setQuery] = useState(null);
-    const shown = useMemo(
-        () =>
-            query
-                ? students.filter((student) => foldText(fullName(student)).includes(foldText(query.trim())))
-                : students,
-        [students, query],
-    );
+    const shown = useMemo(() => (query ? searchByName(students, query) : students), [students, query]);
 
     const saving = useAction(async () => {
         setJustSaved(await sheet.settle((edits = NO_EDITS) => dispatch(saveRoll(course.id, date, edits))));
@@ -67,6 +64,8 @@ function DayRoll({ course, date, navigation }) {
         [date, today, navigation],
     );
     const searching = query !== null;
+    const readyForNextName = useStableCallback(() => searching && setQuery(''));
+    const dayOff = dayOffOn(useRecords('daysOff'), date, course.id);
     const actions = useMemo(
         () => (
             <>
@@ -75,7 +74,7 @@ function DayRoll({ course, date, navigation }) {
                     label={searching ? 'Close search' : 'Search'}
                     onPress={() => setQuery(searching ? null : '')}
                 />
-                <IconButton icon="menu" label="Roll menu" onPress={openMenu} />
+                {!searching && <IconButton icon="menu" label="Roll menu" onPress={openMenu} />}
             </>
         ),
         [searching, openMenu],
@@ -108,9 +107,14 @@ function DayRoll({ course, date, navigation }) {
             <RollCounts roll={roll} students={students} draftKey={draftKey} />
         </>
     );
-    const header = (cramped || note || shown.length === 0) && (
+    const header = (cramped || note || dayOff || shown.length === 0) && (
         <>
             {cramped && summary}
+            <Notice
+                tone="late"
+                icon="calendarOff"
+                message={dayOff && dotted('Marked as a day off', dayOff.label)}
+            />
             <Notice tone="soft" icon="file" message={note} />
             {shown.length === 0 && (
                 <EmptyState
@@ -163,6 +167,7 @@ function DayRoll({ course, date, navigation }) {
                 rolls={sheet.rolls}
                 change={sheet.change}
                 header={header}
+                onSignedIn={readyForNextName}
             />
         </Screen>
     );

@@ -16,8 +16,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useNow';
 import { useActiveCourses } from '../../hooks/useRecords';
-import { createCourse, editCalendar } from '../../store/changes/courses';
-import { patch } from '../../store/edit';
+import { createCourse, updateCourse } from '../../store/changes/courses';
 import { courseFields, courseFormValues, courseProblems } from '../../utils/courses/courseForm';
 import { tracksCatchUp } from '../../utils/courses/courses';
 
@@ -31,9 +30,7 @@ export default function CourseEditScreen({ course, navigation }) {
         validate: courseProblems,
         async onSubmit(values, changes) {
             if (course) {
-                const result = await dispatch(
-                    editCalendar([patch('courses', course, courseFields(changes))], today),
-                );
+                const result = await dispatch(updateCourse(course, courseFields(changes), today));
                 toast('Course saved');
                 leave();
                 offerPushBack(result);

@@ -27,7 +27,9 @@ export default function GradesTab({ navigation }) {
     const everyone = useStudents(course.id);
     const { scale, pages } = useGradebook(course.id);
     const [periodId, setPeriodId] = useState();
-    const [rejection, setRejection] = useState();
+    const [rejections, setRejections] = useState({});
+    const noteRejection = (cell, message) =>
+        setRejections((all) => (all[cell] === message ? all : { ...all, [cell]: message }));
     const page = choosePage(pages, periodId, today);
     const students = useMemo(
         () =>
@@ -89,10 +91,13 @@ export default function GradesTab({ navigation }) {
                     scale={scale}
                     students={students}
                     onEditAssessment={editAssessment}
-                    onRejection={setRejection}
+                    onRejection={noteRejection}
                 />
             )}
-            <Notice message={rejection} />
+            <Notice
+                message={[...new Set(Object.values(rejections))].filter(Boolean).slice(-2).join('\n')}
+                actions={[{ label: 'Dismiss', onPress: () => setRejections({}) }]}
+            />
         </>
     );
     return (

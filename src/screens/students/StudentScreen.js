@@ -36,7 +36,7 @@ export default function StudentScreen({ course, student, params, navigation: { n
         [rolls, range, student],
     );
     const catchUp = useCatchUpSection(course, student);
-    const { flags, sections: profile } = useProfileSections(course, student, history.counts);
+    const { alert, flags, sections: profile } = useProfileSections(course, student, history.counts);
     const ids = { courseId: course.id, studentId: student.id };
 
     const absences = {
@@ -82,12 +82,15 @@ export default function StudentScreen({ course, student, params, navigation: { n
         >
             <CardList
                 header={
-                    <StudentAttendance
-                        history={history}
-                        flags={flags}
-                        range={range}
-                        onChooseRange={chooseRange}
-                    />
+                    <>
+                        {alert}
+                        <StudentAttendance
+                            history={history}
+                            flags={flags}
+                            range={range}
+                            onChooseRange={chooseRange}
+                        />
+                    </>
                 }
                 sections={sections}
                 renderItem={({ render }) => render()}

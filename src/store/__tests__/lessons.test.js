@@ -1,4 +1,5 @@
 import { openDevice } from '../../../test/support/device';
+import { updateCourse } from '../changes/courses';
 import { markTaught, savePlan } from '../changes/lessons';
 import { patch } from '../edit';
 
@@ -43,6 +44,28 @@ test('a plan that moves to another course takes its materials along', async () =
     const [moved] = await device.list('lessonPlans', other.id);
     expect(await device.list('lessonPlans', course.id)).toEqual([]);
     expect(await device.list('materials')).toMatchObject([{ lessonPlanId: moved.id }]);
+});
+
+test('when two subjects swap times, each lesson follows its own subject', async () => {
+    const slotsFor = (...labels) =>
+        labels.map((label, index) => ({
+            weekday: 1,
+            start: ['09:00', '11:00'][index],
+            end: ['09:45', '11:45'][index],
+            label,
+        }));
+    const [homeroom] = (await device.edit(patch('courses', course, { slots: slotsFor('Maths', 'Reading') })))
+        .records;
+    const { stranded } = await device.dispatch(
+        updateCourse(homeroom, { slots: slotsFor('Reading', 'Maths') }, PLAN.date),
+    );
+    expect([await device.list('lessonPlans', course.id), stranded]).toMatchObject([[{ start: '11:00' }], []]);
+});
+
+test('correcting the A week for one course corrects it for all', async () => {
+    await device.addClass(0, { weekAOn: '2026-01-05' });
+    await device.dispatch(updateCourse(course, { weekAOn: PLAN.date }, PLAN.date));
+    expect((await device.list('courses')).map(({ weekAOn }) => weekAOn)).toEqual([PLAN.date, PLAN.date]);
 });
 
 test('unfinished activities open the next lesson', async () => {

@@ -1,8 +1,14 @@
 import { currentStudents } from '../../utils/attendance/enrolment';
-import { newlyStranded } from '../../utils/lessons/pushBack';
-import { editRecords, put } from '../edit';
+import { newlyStranded, retimedLessons } from '../../utils/lessons/pushBack';
+import { editRecords, patch, put } from '../edit';
 import { selectActiveCourses, selectSchedule, selectStudents } from '../selectors';
 import { newStudent } from './students';
+
+// A school has one A/B cycle, so correcting it for one course corrects it for all.
+const alignWeeks = (state, weekAOn) =>
+    selectActiveCourses(state)
+        .filter((course) => weekAOn && course.weekAOn)
+        .map((course) => patch('courses', course, { weekAOn }));
 
 /** With `studentsFrom`, a course's id, it starts with that course's current students but none of their notes. */
 export const createCourse =
@@ -13,7 +19,13 @@ export const createCourse =
         const copied = currentStudents(selectStudents(getState(), studentsFrom), today).map(
             ({ firstName, lastName, birthDate }) => newStudent(id, { firstName, lastName, birthDate }),
         );
-        await dispatch(editRecords([put('courses', { ...fields, id, teacherId: uid }), ...copied]));
+        await dispatch(
+            editRecords([
+                put('courses', { ...fields, id, teacherId: uid }),
+                ...copied,
+                ...alignWeeks(getState(), fields.weekAOn),
+            ]),
+        );
         return id;
     };
 
@@ -31,4 +43,22 @@ export const editCalendar =
             return { formerCourse: former.course, lessons: newlyStranded(former, after, from) };
         });
         return { ...result, stranded: stranded.filter(({ lessons }) => lessons.length > 0) };
+    };
+
+/** Coming lessons follow their class to a new time. Resolves as `editCalendar` does. */
+export const updateCourse =
+    (course, changed, today) =>
+    async (dispatch, getState, { loader }) => {
+        await loader.load(['lessonPlans', 'daysOff'], [course.id]);
+        const fields = changed.slots ? { ...changed, slotsSince: today } : changed;
+        const before = selectSchedule(getState(), course.id);
+        const retimed = retimedLessons(before, { ...before, course: { ...course, ...fields } }, today).map(
+            ({ plan, start }) => patch('lessonPlans', plan, { start }),
+        );
+        return dispatch(
+            editCalendar(
+                [patch('courses', course, fields), ...retimed, ...alignWeeks(getState(), changed.weekAOn)],
+                today,
+            ),
+        );
     };

@@ -34,7 +34,7 @@ export function shortRateLabel(counts) {
     return `${rounded === GOAL_PERCENT || rounded === 100 ? Math.floor(rate) : rounded}%`;
 }
 
-export const classesToReachGoal = (counts) =>
+const classesToReachGoal = (counts) =>
     Math.max(
         0,
         Math.ceil((GOAL_PERCENT * countedOf(counts) - 100 * attendedOf(counts)) / (100 - GOAL_PERCENT)),

@@ -30,7 +30,7 @@ export const looksLikeName = (text) =>
     /\p{L}/u.test(text) && !/[\d@:=/_{}]/.test(text) && text.split(' ').length <= MOST_WORDS;
 
 /** "Fink, Iris" is last name first. Otherwise the last word is the last name, with its particles. */
-export function splitName(written) {
+function splitName(written) {
     const [beforeComma, ...rest] = written
         .split(',')
         .map((part) => part.trim())

@@ -5,7 +5,7 @@ import { filledCells, findHeadingRow, guessColumns, isStaffRole, wordyColumns } 
 import { looksLikeName, namesFromLines, tidyCell, withoutMarker } from './names';
 
 // Room for titles, headings and staff around the largest class.
-export const MOST_ROWS = LIMITS.studentsPerCourse + 100;
+const MOST_ROWS = LIMITS.studentsPerCourse + 100;
 
 function noNamesError(rows) {
     const cells = rows.flat().filter(Boolean);

@@ -1,5 +1,5 @@
 import { groupBy } from './lists';
-import { compareText } from './text';
+import { compareText, foldText } from './text';
 
 const firstLetter = (name) => Array.from(name)[0] ?? '';
 
@@ -17,6 +17,14 @@ export const withSharedShortNames = (students) =>
 
 export const initialsOf = ({ firstName, lastName }) =>
     firstLetter(firstName).toUpperCase() + surnameLetter(lastName);
+
+const searchable = (text) => foldText(text).replace(/['’.]/g, '');
+
+/** Those with every word of the query in their name, in any order. */
+export function searchByName(students, query) {
+    const words = searchable(query).split(/[\s,-]+/);
+    return students.filter((student) => words.every((word) => searchable(fullName(student)).includes(word)));
+}
 
 /** `order` is 'firstName' or 'lastName'. */
 export function sortByName(students, order = 'firstName') {

@@ -5,7 +5,7 @@ import { problemsOf } from '../records/fields';
 import { toClassTimes, toSlots } from '../timetable/classTimes';
 import { leastUsedColor } from './courses';
 
-export const SHARED_WITH_NEXT_COURSE = ['level', 'schoolYear', 'startsOn', 'endsOn', 'weekAOn'];
+export const SHARED_WITH_NEXT_COURSE = ['level', 'schoolYear', 'startsOn', 'endsOn'];
 
 export function courseFormValues(course, activeCourses) {
     if (course)
@@ -16,6 +16,7 @@ export function courseFormValues(course, activeCourses) {
                 'color',
                 'rollReminders',
                 'catchUp',
+                'weekAOn',
                 ...SHARED_WITH_NEXT_COURSE,
             ]),
             classTimes: toClassTimes(course.slots),
@@ -26,7 +27,6 @@ export function courseFormValues(course, activeCourses) {
         group: '',
         level: latest?.level ?? 'elementary',
         schoolYear: latest?.schoolYear ?? '',
-        weekAOn: latest?.weekAOn,
         color: leastUsedColor(activeCourses),
         classTimes: [],
     };

@@ -1,5 +1,6 @@
 // A "schedule" is { course, daysOff, plans }. A "class" is { course, date, slot, plan }, where either of
 // the last two may be missing.
+import { isWithin } from '../common/dates';
 import { comparePlain } from '../common/text';
 import { hasTimetable, isOnDay, meetingDates, slotsOn } from '../timetable/meetings';
 import { whenKey } from './order';
@@ -63,7 +64,7 @@ export function firstClasses(schedule, moment, count, accepts = () => true) {
 
 /** A lesson dated where its timetabled course has no class for it. */
 export const isStranded = ({ course, slot, plan }) =>
-    Boolean(plan && course) && hasTimetable(course) && !slot;
+    Boolean(plan && course) && hasTimetable(course) && !slot && isWithin(plan.date, course.slotsSince);
 
 /** The class that Today leads with, and whether it is on `now`, `next` or `earlier`. */
 export function leadingClass(classes, time, hasRoll) {

@@ -71,6 +71,26 @@ export function movedMessage(plans) {
     return `${moved}. The course has no class left for ${listLabel(dropped.map(({ topic }) => `“${topic}”`))}, now unscheduled.`;
 }
 
+/** [{ plan, start }] for the lessons, from a date on, whose class is now at another time of the same day. */
+export function retimedLessons(before, after, from) {
+    return after.plans
+        .filter(({ date }) => date >= from)
+        .flatMap((plan) => {
+            const former = plannedSlot(before, plan);
+            const startsIn = ({ course }) =>
+                timetabledSlots(course, plan.date)
+                    .filter(({ label }) => label === former?.label)
+                    .map(({ start }) => start);
+            const [old, now] = [startsIn(before), startsIn(after)];
+            // Each time that the subject lost is matched, in order, with one that it gained.
+            const gained = now.filter((start) => !old.includes(start))[
+                old.filter((start) => !now.includes(start)).indexOf(former?.start)
+            ];
+            const start = gained ?? plannedSlot(after, plan)?.start;
+            return start && start !== plan.start ? { plan, start } : [];
+        });
+}
+
 /** Lessons from a date on that had a class under `before` and have none under `after`. */
 export function newlyStranded(before, after, from) {
     const strandedIn = (schedule, plan) =>

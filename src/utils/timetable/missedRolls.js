@@ -6,8 +6,9 @@ const LOOK_BACK_DAYS = 14;
 
 export const recentRange = (today) => ({ from: shiftDate(today, -LOOK_BACK_DAYS), to: today });
 
+/** Today's timetable says nothing about the days before it was set. */
 export const expectsRoll = (course, daysOff, date) =>
-    date >= dateOf(course.createdAt) && slotsOn(course, daysOff, date).length > 0;
+    date >= (course.slotsSince ?? dateOf(course.createdAt)) && slotsOn(course, daysOff, date).length > 0;
 
 /** Recent dates on which the course met and no roll was saved, oldest first. */
 export function missedRollDates({ course, daysOff, rolls, students, today }) {

@@ -48,6 +48,8 @@ describe('missed rolls', () => {
         expect(missed()).toEqual(['2027-01-06', '2027-01-13', '2027-01-18']));
     test('never date from before the course was created', () =>
         expect(missed({ createdAt: toLocalDate('2027-01-14').getTime() })).toEqual(['2027-01-18']));
+    test('never date from before the timetable last changed', () =>
+        expect(missed({ slotsSince: '2027-01-18' })).toEqual(['2027-01-18']));
     test('need reminders, a timetable and students', () =>
         expect([missed({ rollReminders: false }), missed({ slots: [] }), missed({}, [])]).toEqual([
             [],
