@@ -61,7 +61,9 @@ export function createJournal({ slots, ledger, store }) {
 
         /** The value is read when its turn comes, so a burst of changes costs one write. */
         writeLocal: (key, readValue) =>
-            inTurn(() => {
+            inTurn(async () => {
+                // The tap or key behind it gets its frame first.
+                await new Promise((resolve) => setTimeout(resolve));
                 const value = readValue();
                 return value === undefined
                     ? slots.remove(key)

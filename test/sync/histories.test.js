@@ -59,14 +59,14 @@ async function randomEdit(device, entity, random, mayDelete) {
     return undo.length > 0 ? records[0] : undefined;
 }
 
-test.each(Array.from({ length: runs(3, 100) }, (_, index) => SEED + index))(
+test.concurrent.each(Array.from({ length: runs(3, 100) }, (_, index) => SEED + index))(
     'three devices converge and lose nothing, seed %i',
     async (seed) => {
         const random = seededRandom(seed);
         const uid = newId();
         let jump = 0;
         const server = remoteFor(uid);
-        const remote = { ...server, readClock: async () => (await server.readClock()) + jump };
+        const remote = { ...server, touchClock: async () => {}, readClock: async () => Date.now() + jump };
         const devices = await Promise.all(
             [0, DAY_MS, -DAY_MS].map((skew) =>
                 openDevice({ uid, deviceNow: () => Date.now() + jump + skew }),

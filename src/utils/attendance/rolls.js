@@ -35,11 +35,15 @@ export const pooledCounts = (rolls) => addCounts(rolls.map(({ counts }) => count
 /** [{ student, counts }] in the students' order. */
 export function tallyStudents(rolls, students) {
     const tallies = new Map(students.map((student) => [student.id, { student, counts: emptyCounts() }]));
+    function count(id, status) {
+        const tally = tallies.get(id);
+        if (tally) tally.counts[status] += 1;
+    }
     for (const { studentIds, marks } of rolls) {
-        for (const id of studentIds) {
-            const tally = tallies.get(id);
-            if (tally) tally.counts[marks.get(id)?.status ?? 'present'] += 1;
-        }
+        // The unmarked come first on a roll, which saves looking each one up among the marks.
+        for (let index = 0; index < studentIds.length - marks.size; index += 1)
+            count(studentIds[index], 'present');
+        marks.forEach(({ status }, id) => count(id, status));
     }
     return [...tallies.values()];
 }

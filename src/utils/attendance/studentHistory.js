@@ -1,7 +1,7 @@
 import { weekdayOf } from '../common/dates';
 import { groupBy, sumOf } from '../common/lists';
-import { isAway } from './rate';
-import { statusIn, tallyStudents } from './rolls';
+import { emptyCounts, isAway } from './rate';
+import { statusIn } from './rolls';
 
 const PATTERN_FROM_ABSENCES = 5;
 
@@ -29,16 +29,20 @@ function standoutDay(weekdays) {
 }
 
 export function studentHistory(allRolls, student) {
-    const rolls = allRolls.filter((roll) => statusIn(roll, student.id));
+    const counts = emptyCounts();
+    const rolls = allRolls
+        .map((roll) => ({ ...roll, status: statusIn(roll, student.id) }))
+        .filter(({ status }) => status);
+    for (const { status } of rolls) counts[status] += 1;
     const weekdays = [...groupBy(rolls, ({ date }) => weekdayOf(date))]
         .map(([weekday, days]) => ({
             weekday,
             classes: days.length,
-            away: days.filter((roll) => isAway(statusIn(roll, student.id))).length,
+            away: days.filter(({ status }) => isAway(status)).length,
         }))
         .sort((a, b) => a.weekday - b.weekday);
     return {
-        counts: tallyStudents(rolls, [student])[0].counts,
+        counts,
         exceptions: rolls
             .map(({ date, marks }) => ({ date, mark: marks.get(student.id) }))
             .filter(({ mark }) => mark && mark.status !== 'present')
