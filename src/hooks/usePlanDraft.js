@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { planDraftKey } from '../store/changes/lessons';
 import { changedFields } from '../utils/common/values';
 import { startingPlan } from '../utils/lessons/planForm';
@@ -7,6 +7,8 @@ import { useLocal } from './useLocal';
 import { useMoment } from './useNow';
 import { useSchedule } from './useRecords';
 import { useStableCallback } from './useStableCallback';
+
+const withDraft = (base, draft) => (draft ? { ...base, ...changedFields(draft.base, draft.plan) } : base);
 
 /**
  * A plan as the editor shows it: what is saved, with the draft's changes on top. The draft is
@@ -22,9 +24,12 @@ export function usePlanDraft({ planId, courseId, date, start }) {
     const { change, ...history } = useDraft(key);
 
     const base = saved ?? draft?.base ?? blank;
-    const shown = (current) => (current ? { ...base, ...changedFields(current.base, current.plan) } : base);
+    const plan = useMemo(() => withDraft(base, draft), [base, draft]);
     const update = useStableCallback((fields, { run, ...flags } = {}) =>
-        change((current) => ({ ...current, ...flags, base, plan: { ...shown(current), ...fields } }), run),
+        change(
+            (current) => ({ ...current, ...flags, base, plan: { ...withDraft(base, current), ...fields } }),
+            run,
+        ),
     );
 
     return {
@@ -32,7 +37,7 @@ export function usePlanDraft({ planId, courseId, date, start }) {
         saved,
         base,
         update,
-        plan: shown(draft),
+        plan,
         unsaved: Boolean(draft),
         started: Boolean(base.id || draft?.started),
         suggested: Boolean(draft?.suggested),

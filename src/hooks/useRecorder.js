@@ -18,6 +18,12 @@ const SHORTEST_MS = 400;
 const mimeTypeOf = async (uri) =>
     Platform.OS === 'web' ? (await (await fetch(uri)).blob()).type.split(';')[0] : 'audio/mp4';
 
+// In a browser expo-audio would prompt, and only a press should do that.
+const isBlocked = async () =>
+    (Platform.OS === 'web'
+        ? (await navigator.permissions.query({ name: 'microphone' })).state
+        : (await getRecordingPermissionsAsync()).status) === 'denied';
+
 // Asking when it is already allowed could still interrupt the hold on Android.
 const mayRecord = async () =>
     (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted;
@@ -77,16 +83,14 @@ export function useRecorder(onRecorded) {
     }
 
     useEffect(() => () => void stop(false), [stop]);
-    // She may have allowed the microphone in the settings meanwhile.
-    useEffect(
-        () =>
-            onForeground(
-                () =>
-                    state === 'denied' &&
-                    getRecordingPermissionsAsync().then(({ granted }) => granted && setState('idle')),
-            ),
-        [onForeground, state],
-    );
+    // Checked again on her return, since she may have been to the settings.
+    useEffect(() => {
+        const follow = (blocked) =>
+            setState((now) => (blocked && 'denied') || (now === 'denied' ? 'idle' : now));
+        const check = () => isBlocked().then(follow, () => {});
+        check();
+        return onForeground(check);
+    }, [onForeground]);
 
     return { state, start, stop };
 }

@@ -58,3 +58,15 @@ test('check 12, spoken: a recording goes through the real model client', async (
     expect(await server.requests[0].file.text()).toContain('webm');
     server.close();
 });
+
+test.describe('with the microphone denied', () => {
+    // Granting one permission denies the rest.
+    test.use({ permissions: ['clipboard-read'] });
+
+    test('there is no record button, and the screen says where to allow it', async ({ t }) => {
+        await t.startWith(school);
+        await t.tap('Voice');
+        await t.sees(/Allow it in this site’s settings/);
+        await t.doesNotSee('Hold to speak');
+    });
+});

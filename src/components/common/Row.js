@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
         paddingVertical: 9,
     },
     grow: { flexGrow: 1, flexShrink: 1 },
-    barred: { paddingLeft: SPACE.xxl },
+    barred: { position: 'relative', paddingLeft: SPACE.xxl },
     bar: { position: 'absolute', left: SPACE.lg, top: 9, bottom: 9, width: 4, borderRadius: 2 },
 });

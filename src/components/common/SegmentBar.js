@@ -22,7 +22,7 @@ export default function SegmentBar({ segments, markAt }) {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row', gap: 3, height: 10 },
+    bar: { position: 'relative', flexDirection: 'row', gap: 3, height: 10 },
     segment: { flexBasis: 0, minWidth: 4, borderRadius: 5 },
     mark: { position: 'absolute', top: -4, bottom: -4, width: 2, borderRadius: 1 },
 });

@@ -1,4 +1,5 @@
-// What every component is built from. A Box that needs `onLayout` must be a View instead.
+// What every component is built from. A Box that needs `onLayout` must be a View instead, and one
+// that holds an absolute child must say `position: 'relative'`, which costs a browser too much to be the default.
 import { Pressable } from 'react-native';
 
 export { View as Box, Text as Words } from 'react-native';

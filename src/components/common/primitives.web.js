@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
         flexDirection: 'column',
         alignItems: 'stretch',
         flex: 'none',
-        position: 'relative',
         boxSizing: 'border-box',
         minWidth: 0,
         minHeight: 0,
@@ -33,7 +32,6 @@ const styles = StyleSheet.create({
         borderStyle: 'solid',
     },
     words: {
-        position: 'relative',
         boxSizing: 'border-box',
         margin: 0,
         minWidth: 0,

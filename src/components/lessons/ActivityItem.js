@@ -55,7 +55,7 @@ export default function ActivityItem({ item, name, autoFocus, onChange }) {
 
 const useStyles = themedStyles((colors) => ({
     title: { flexGrow: 1, flexShrink: 1 },
-    minutes: { zIndex: 1 },
+    minutes: { position: 'relative', zIndex: 1 },
     // The field lies over the whole pill, so that all of it is the target.
     pill: {
         position: 'absolute',

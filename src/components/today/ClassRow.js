@@ -59,4 +59,6 @@ export default function ClassRow({ entry, roll, unsaved }) {
     );
 }
 
-const styles = StyleSheet.create({ plan: { alignSelf: 'flex-start', marginLeft: 18, marginTop: -18 } });
+const styles = StyleSheet.create({
+    plan: { zIndex: 1, alignSelf: 'flex-start', marginLeft: 18, marginTop: -18 },
+});

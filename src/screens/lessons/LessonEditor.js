@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import SuggestionNote from '../../components/assistant/SuggestionNote';
 import BelowTheFold from '../../components/common/BelowTheFold';
@@ -29,6 +29,10 @@ import { courseTitle } from '../../utils/courses/courses';
 import { checkPlan } from '../../utils/lessons/planCheck';
 import { planProblems } from '../../utils/lessons/planForm';
 
+const Hints = memo(function Hints({ plan }) {
+    return <Notice tone="soft" icon="hint" message={checkPlan(plan).join('\n')} />;
+});
+
 export default function LessonEditor({ editing, where, onDone }) {
     const dispatch = useDispatch();
     const { openSheet, toast } = useOverlays();
@@ -37,6 +41,8 @@ export default function LessonEditor({ editing, where, onDone }) {
     const openLessonMenu = useLessonMenu();
     const { plan, saved, base, update, unsaved } = editing;
     const course = useCourse(plan.courseId);
+    // The hints can wait for a pause in her typing.
+    const settledPlan = useDeferredValue(plan);
     const problems = planProblems(plan);
     const valid = Object.keys(problems).length === 0;
 
@@ -132,7 +138,7 @@ export default function LessonEditor({ editing, where, onDone }) {
             <BelowTheFold>
                 {sectionOf('resources')}
                 <PlanExtras plan={plan} update={update} problems={problems} />
-                <Notice tone="soft" icon="hint" message={checkPlan(plan).join('\n')} />
+                <Hints plan={settledPlan} />
                 {saved && <LessonRecord plan={saved} />}
             </BelowTheFold>
         </Screen>

@@ -1,8 +1,8 @@
 import { STATUSES } from '../../config/choices';
 import { countsLabel, missedLabel, missedOf, rateLabel, shortRateLabel } from '../attendance/rate';
-import { registerRows, statusLetter } from '../attendance/register';
+import { registerRows, statusLetter, withLetters } from '../attendance/register';
 import { markDetail } from '../attendance/rollEdits';
-import { pooledCounts, rollsWithin, statusIn } from '../attendance/rolls';
+import { pooledCounts, rollsWithin } from '../attendance/rolls';
 import { fullDateLabel, monthLabel, shortWeekdayLabel, weekdayLetter } from '../common/dateLabels';
 import { dayOfMonth, monthRange, weekdayOf } from '../common/dates';
 import { fullName } from '../common/names';
@@ -19,15 +19,16 @@ export function monthRegisterPage({ course, rolls: allRolls, students, month, to
     const days = rolls.map(
         ({ date }) => html`<th>${weekdayLetter(weekdayOf(date))}<br />${dayOfMonth(date)}</th>`,
     );
-    const rows = registerRows(rolls, students, today).map(({ student, counts }) => {
-        const letters = rolls.map((roll) => statusLetter(statusIn(roll, student.id)));
-        return html`<tr>
-            <td>${typed(fullName(student))}</td>
-            ${letters.map((letter) => html`<td class="${letter}">${letter}</td>`)}
-            <td>${missedOf(counts)}</td>
-            <td>${shortRateLabel(counts)}</td>
-        </tr>`;
-    });
+    const rows = withLetters(rolls, registerRows(rolls, students, today)).map(
+        ({ student, counts, letters }) => {
+            return html`<tr>
+                <td>${typed(fullName(student))}</td>
+                ${letters.map((letter) => html`<td class="${letter}">${letter}</td>`)}
+                <td>${missedOf(counts)}</td>
+                <td>${shortRateLabel(counts)}</td>
+            </tr>`;
+        },
+    );
     return printable(
         `${courseTitle(course)}, ${monthLabel(month)}`,
         dotted(
