@@ -1,4 +1,5 @@
-import { MONDAYS_AND_WEDNESDAYS as slots, smallSchool } from '../support/smallSchool';
+import { sampleYear } from '../../dev/sample/sampleYear';
+import { MONDAYS_AND_WEDNESDAYS as slots, smallSchool, TODAY } from '../support/smallSchool';
 import { expect, test } from './fixtures';
 
 const withHistory = smallSchool({ slots }, ({ roll }) => {
@@ -127,4 +128,20 @@ test('"which days did my child miss?" takes two taps', async ({ t }) => {
     await t.tap('Attendance report');
     const { text } = await t.print(/^Print the report/);
     expect([text.includes('4 Jan 2027'), text.includes('Ben')]).toEqual([true, false]);
+});
+
+test('a long register opens on the latest day, and scrolls under its names and dates', async ({
+    t,
+    page,
+}) => {
+    await t.startWith((uid) => sampleYear(uid, TODAY));
+    await t.openCourse('Maths 5A', 'Attendance');
+    await t.choose('Register');
+    await expect(t.role('button', /^Amara.* 8 January/)).toBeInViewport();
+    await page
+        .getByRole('group', { name: 'Register' })
+        .evaluate((grid) => grid.scrollTo(0, grid.scrollHeight));
+    await expect(t.role('button', /^Zoë.* 21 September/)).toBeInViewport();
+    await expect(t.text(/^Zoë \w\.$/)).toBeInViewport();
+    await expect(t.text(/^Mon\s21\sSep/)).toBeInViewport();
 });

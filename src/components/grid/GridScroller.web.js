@@ -38,7 +38,7 @@ export default function GridScroller({
                 onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })
             }
         >
-            <Box style={{ width, height }}>{children}</Box>
+            <Box style={{ position: 'relative', width, height }}>{children}</Box>
         </div>
     );
 }
