@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SHARED_LIMITS as LIMITS } from '../shared/limits.js';
+import { SHARED_LIMITS as LIMITS } from '../common/limits.js';
 import { courseFigures, level, rows, typed, written } from './shapes.js';
 
 const INSTRUCTIONS = `You read summary figures of a teacher's courses. In "aspects", give up to six things worth her attention, including the students who need support and the topics to reinforce. In "suggestions", give up to six concrete actions she might take; she decides. Use only the figures given, never compare raw scores across different scales, and never guess at causes in a child's life.`;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { fitToDuration } from '../common/fitMinutes.js';
+import { SHARED_LIMITS as LIMITS } from '../common/limits.js';
 import { modelFailure } from '../refusal.js';
-import { fitToDuration } from '../shared/fitMinutes.js';
-import { SHARED_LIMITS as LIMITS } from '../shared/limits.js';
 import { planSections, typed, written } from './shapes.js';
 
 const STANDARDS = `Fit the grade level and the class described in "context"; a plan that would suit any class is a poor one.

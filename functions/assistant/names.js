@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SHARED_LIMITS as LIMITS } from '../shared/limits.js';
+import { SHARED_LIMITS as LIMITS } from '../common/limits.js';
 
 const MAX_PHOTO_BASE64 = 4 * 1024 * 1024;
 

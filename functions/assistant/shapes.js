@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SHARED_LIMITS as LIMITS } from '../shared/limits.js';
+import { SHARED_LIMITS as LIMITS } from '../common/limits.js';
 
 // Replacing last names with first names can lengthen what the teacher typed.
 const SCRUB_ALLOWANCE = 2;

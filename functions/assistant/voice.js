@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SHARED_LIMITS as LIMITS } from '../shared/limits.js';
+import { SHARED_LIMITS as LIMITS } from '../common/limits.js';
 import { courseFigures, rows, typed } from './shapes.js';
 import { answerFor, SCREENS } from './voiceReplies.js';
 

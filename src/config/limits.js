@@ -1,4 +1,4 @@
-import { SHARED_LIMITS } from '../../functions/shared/limits';
+import { SHARED_LIMITS } from '../../functions/common/limits';
 
 const MEGABYTE = 1024 * 1024;
 

@@ -40,7 +40,7 @@ describe('the release', () => {
                 .flatMap((map) => JSON.parse(map).sources)
                 .filter((source) => !source.includes('node_modules'));
             expect(own).toContainEqual(expect.stringContaining('RollScreen.js'));
-            expect(own.filter((source) => /^\/?(dev|test|functions(?!\/shared))\//.test(source))).toEqual([]);
+            expect(own.filter((source) => /^\/?(dev|test|functions(?!\/common))\//.test(source))).toEqual([]);
             expect(
                 contents(false)
                     .join()

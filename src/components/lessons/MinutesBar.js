@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { fitToDuration } from '../../../functions/shared/fitMinutes';
+import { fitToDuration } from '../../../functions/common/fitMinutes';
 import { SPACE, TOUCH } from '../../theme/theme';
 import { minutesLabel, plannedMinutes } from '../../utils/lessons/planCheck';
 import Button from '../common/Button';

@@ -1,4 +1,4 @@
-import { fitToDuration } from '../../../functions/shared/fitMinutes';
+import { fitToDuration } from '../../../functions/common/fitMinutes';
 
 const step = (title, minutes, description) => ({ title, minutes, description });
 

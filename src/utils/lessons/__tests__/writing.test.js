@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { fitToDuration } from '../../../../functions/shared/fitMinutes';
+import { fitToDuration } from '../../../../functions/common/fitMinutes';
 import { searchPlans } from '../library';
 import { checkPlan, plannedMinutes } from '../planCheck';
 import { planProblems, startingPlan } from '../planForm';
