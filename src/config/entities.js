@@ -31,6 +31,7 @@ const slot = shape({
     end: time,
     label: optional(label),
     week: optional(oneOf({ A: 'A', B: 'B' })),
+    since: optional(date),
 });
 const activity = shape({
     title: text(LIMITS.title),

@@ -1,23 +1,28 @@
 import { useEffect, useState } from 'react';
 import { preferenceKey } from '../store/local';
-import { startStep, togglePause } from '../utils/lessons/timer';
+import { isAbandoned, startStep, togglePause } from '../utils/lessons/timer';
 import { useLocal } from './useLocal';
 import { useStableCallback } from './useStableCallback';
 
 const RUNNING_LESSON = preferenceKey('runningLesson');
 
 /** Kept in a file, so the lesson carries on from where it was if the screen is left or the app is killed. */
-export function useLessonTimer(planId, today) {
+export function useLessonTimer({ id: planId, durationMin }, date) {
     const [stored, store] = useLocal(RUNNING_LESSON);
-    const [fresh] = useState(() => ({ planId, date: today, timer: startStep(0, Date.now()) }));
-    const { timer } = stored?.planId === planId && stored.date === fresh.date ? stored : fresh;
-    const keep = useStableCallback((next = timer) => store({ ...fresh, timer: next }));
-    useEffect(() => void keep(), [keep]);
+    const [timer, setTimer] = useState(() =>
+        stored?.planId === planId &&
+        stored.date === date &&
+        !isAbandoned(stored.timer, durationMin, Date.now())
+            ? stored.timer
+            : startStep(0, Date.now()),
+    );
+    const keep = useStableCallback((running) => store({ planId, date, timer: running }));
+    useEffect(() => void keep(timer), [keep, timer]);
 
     return {
         timer,
-        goTo: (step) => keep(startStep(step, Date.now())),
-        togglePause: () => keep(togglePause(timer, Date.now())),
+        goTo: (step) => setTimer(startStep(step, Date.now())),
+        togglePause: () => setTimer(togglePause(timer, Date.now())),
         stop: () => store(undefined),
     };
 }

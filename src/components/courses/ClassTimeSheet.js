@@ -2,9 +2,17 @@ import { useOverlays } from '../../context/OverlayContext';
 import { firstWeekday } from '../../services/device';
 import { shortWeekdayLabel } from '../../utils/common/dateLabels';
 import { weekdaysFrom } from '../../utils/common/dates';
-import { classTimeProblems, slotMinutes, startingAt } from '../../utils/timetable/classTimes';
+import { listLabel } from '../../utils/common/text';
+import { courseTitle } from '../../utils/courses/courses';
+import {
+    classTimeProblems,
+    overlappingCourses,
+    slotMinutes,
+    startingAt,
+} from '../../utils/timetable/classTimes';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
+import Notice from '../common/Notice';
 import Chips from '../fields/Chips';
 import DateField from '../fields/DateField';
 import TextField from '../fields/TextField';
@@ -16,11 +24,15 @@ const WEEKS = [
     ['B', 'Week B'],
 ];
 
-export default function ClassTimeSheet({ classTime, others, onSave, onRemove }) {
+export default function ClassTimeSheet({ classTime, others, otherCourses, onSave, onRemove }) {
     const { closeSheet } = useOverlays();
     function remove() {
         onRemove();
         closeSheet();
+    }
+    function overlapMessage(values) {
+        const titles = overlappingCourses(values, otherCourses).map(courseTitle);
+        return titles.length > 0 && `You also teach ${listLabel(titles)} then.`;
     }
     return (
         <FormSheet
@@ -58,6 +70,7 @@ export default function ClassTimeSheet({ classTime, others, onSave, onRemove }) 
                         />
                         <DateField mode="time" label="Ends" {...field('end')} />
                     </Columns>
+                    <Notice tone="late" icon="clock" message={overlapMessage(values)} />
                     <TextField
                         label="Subject"
                         hint="Only if you teach this group several subjects."

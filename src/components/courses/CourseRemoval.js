@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { useEdit } from '../../hooks/useEdit';
-import { saveRecord } from '../../store/edit';
+import { setArchived } from '../../store/changes/courses';
 import { deleteWithChildren } from '../../store/sweep';
 import { courseTitle } from '../../utils/courses/courses';
 import Button from '../common/Button';
@@ -12,10 +12,7 @@ export default function CourseRemoval({ course, onDeleted }) {
     const { openSheet } = useOverlays();
     const { edit } = useEdit();
     const toggleArchived = () =>
-        edit(
-            saveRecord('courses', course, { archived: !course.archived }),
-            course.archived ? 'Course restored' : 'Course archived',
-        );
+        edit(setArchived(course, !course.archived), course.archived ? 'Course restored' : 'Course archived');
     const confirmDelete = () =>
         openSheet(
             <ConfirmSheet

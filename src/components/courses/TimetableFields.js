@@ -2,7 +2,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useActiveCourses } from '../../hooks/useRecords';
 import { shortWeekdayLabel } from '../../utils/common/dateLabels';
 import { shiftDate } from '../../utils/common/dates';
-import { removeAt } from '../../utils/common/lists';
+import { newestFirst, removeAt } from '../../utils/common/lists';
 import { dotted } from '../../utils/common/text';
 import { followingClassTime, slotTimesLabel, toSlots } from '../../utils/timetable/classTimes';
 import { weekLetter } from '../../utils/timetable/meetings';
@@ -15,9 +15,13 @@ import DateField from '../fields/DateField';
 import FieldError from '../fields/FieldError';
 import ClassTimeSheet from './ClassTimeSheet';
 
-export default function TimetableFields({ form: { values, errors, set, field }, today }) {
+export default function TimetableFields({ form: { values, errors, set, field }, course, today }) {
     const { openSheet } = useOverlays();
-    const othersWeekA = useActiveCourses().find((course) => course.weekAOn)?.weekAOn;
+    const otherCourses = useActiveCourses().filter((other) => other !== course);
+    const othersWeekA = otherCourses.find((other) => other.weekAOn)?.weekAOn;
+    const sameTerm = otherCourses.filter(
+        ({ startsOn, endsOn }) => !(endsOn < values.startsOn || values.endsOn < startsOn),
+    );
     const { classTimes, weekAOn = othersWeekA ?? today } = values;
     const thisWeek = weekLetter({ weekAOn, slots: toSlots(classTimes) }, today);
 
@@ -30,8 +34,12 @@ export default function TimetableFields({ form: { values, errors, set, field }, 
             });
         openSheet(
             <ClassTimeSheet
-                classTime={classTimes[index] ?? followingClassTime(classTimes.at(-1))}
+                classTime={
+                    classTimes[index] ??
+                    followingClassTime(classTimes.at(-1) ?? newestFirst(otherCourses)[0]?.slots?.[0])
+                }
                 others={others}
+                otherCourses={sameTerm}
                 onSave={save}
                 onRemove={classTimes[index] && (() => set({ classTimes: others }))}
             />,

@@ -3,9 +3,9 @@ import { useEdit } from '../../hooks/useEdit';
 import { editCalendar } from '../../store/changes/courses';
 import { pushBackLessons } from '../../store/changes/lessons';
 import { put } from '../../store/edit';
-import { sumOf } from '../../utils/common/lists';
+
 import { countLabel } from '../../utils/common/text';
-import { movedMessage } from '../../utils/lessons/pushBack';
+import { movedMessage, topicsLabel } from '../../utils/lessons/pushBack';
 import ConfirmSheet from '../sheets/ConfirmSheet';
 
 /** Edits that can take a class away from a lesson, and the offer to push such lessons back. */
@@ -14,16 +14,16 @@ export function useCalendarEdit() {
     const { edit, undoable } = useEdit();
 
     function offerPushBack({ stranded }) {
-        const count = sumOf(stranded, ({ lessons }) => lessons.length);
-        if (count === 0) return;
+        const plans = stranded.flatMap(({ lessons }) => lessons);
+        if (plans.length === 0) return;
         openSheet(
             <ConfirmSheet
                 danger={false}
-                title={`${countLabel(count, 'lesson has', 'lessons have')} no class now`}
-                message="Pushing back moves each one to the next class, and the lessons after it along too."
+                title={`${countLabel(plans.length, 'lesson has', 'lessons have')} no class now`}
+                message={`Pushing back moves ${topicsLabel(plans)} on to the next class, and later lessons along too.`}
                 confirmLabel="Push back"
                 cancelLabel="Leave as planned"
-                onConfirm={() => undoable(pushBackLessons(stranded), ({ records }) => movedMessage(records))}
+                onConfirm={() => undoable(pushBackLessons(stranded), movedMessage)}
             />,
         );
     }

@@ -2,14 +2,18 @@ import { useEdit } from '../../hooks/useEdit';
 import { useMoment } from '../../hooks/useNow';
 import { useActiveCourses } from '../../hooks/useRecords';
 import { copyLessons } from '../../store/changes/lessons';
-import { countLabel } from '../../utils/common/text';
+import { countLabel, dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
 import Chips from '../fields/Chips';
 import FormSheet from '../sheets/FormSheet';
 
-function copiedMessage({ records }) {
-    const unscheduled = records.filter(({ date }) => !date).length;
-    return `Made ${countLabel(records.length, 'copy', 'copies')}${unscheduled > 0 ? `. ${unscheduled} had no free class and ${unscheduled === 1 ? 'is' : 'are'} unscheduled.` : ''}`;
+function copiedMessage(copies, asked) {
+    const unscheduled = copies.filter(({ date }) => !date).length;
+    return dotted(
+        `Made ${countLabel(copies.length, 'copy', 'copies')}`,
+        asked > copies.length && `${asked - copies.length} already there`,
+        unscheduled > 0 && `${unscheduled} unscheduled, with no free class`,
+    );
 }
 
 export default function CopySheet({ plans, name }) {
@@ -25,7 +29,11 @@ export default function CopySheet({ plans, name }) {
                 courseIds: courseIds.length === 0 && 'Choose at least one course',
             })}
             submitLabel="Copy"
-            onSubmit={({ courseIds }) => undoable(copyLessons(plans, courseIds, moment), copiedMessage)}
+            onSubmit={({ courseIds }) =>
+                undoable(copyLessons(plans, courseIds, moment), ({ records }) =>
+                    copiedMessage(records, plans.length * courseIds.length),
+                )
+            }
         >
             {({ field }) => (
                 <Chips

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useToday } from '../../hooks/useNow';
 import { useCourses, useSchedules } from '../../hooks/useRecords';
-import { indexById } from '../../utils/common/lists';
+import { indexById, newestFirst } from '../../utils/common/lists';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
 import { searchPlans } from '../../utils/lessons/library';
@@ -18,7 +18,7 @@ export default function LessonPicker({ title, none, onPick }) {
     const courses = indexById(useCourses());
     const plans = useSchedules().flatMap((schedule) => schedule.plans);
     const [query, setQuery] = useState('');
-    const found = searchPlans(plans, query).sort((a, b) => b.createdAt - a.createdAt);
+    const found = newestFirst(searchPlans(plans, query));
     const items = found.slice(0, SHOWN).map((plan) => {
         const course = courses.get(plan.courseId) ?? null;
         return {

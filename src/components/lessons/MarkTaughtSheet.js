@@ -3,7 +3,8 @@ import { useToday } from '../../hooks/useNow';
 import { useSchedule } from '../../hooks/useRecords';
 import { markTaught } from '../../store/changes/lessons';
 import { replaceAt } from '../../utils/common/lists';
-import { nextLessonAfter } from '../../utils/lessons/carryOver';
+import { carriedMessage, nextLessonAfter } from '../../utils/lessons/carryOver';
+import { whenLabel } from '../../utils/lessons/planForm';
 import { problemsOf } from '../../utils/records/fields';
 import Card from '../common/Card';
 import CheckRow from '../common/CheckRow';
@@ -23,13 +24,9 @@ export default function MarkTaughtSheet({ plan, firstUnfinished = Infinity, onDo
     };
 
     async function save({ carry, ...notes }) {
-        await undoable(
-            markTaught(
-                plan,
-                { ...notes, carried: plan.activities.filter((_, index) => carry[index]) },
-                today,
-            ),
-            'Marked as taught',
+        const carried = plan.activities.filter((_, index) => carry[index]);
+        await undoable(markTaught(plan, { ...notes, carried }, today), ({ records }) =>
+            carried.length > 0 ? carriedMessage(records[0]) : 'Marked as taught',
         );
         onDone?.();
     }
@@ -57,6 +54,7 @@ export default function MarkTaughtSheet({ plan, firstUnfinished = Infinity, onDo
                     {!plan.taught && plan.activities.length > 0 && (
                         <Field
                             label={`Carry unfinished activities into ${next.plan ? `“${next.plan.topic}”` : 'a new lesson'}`}
+                            hint={`Next lesson: ${whenLabel(next.plan ?? next, today)}`}
                         >
                             <Card rows>
                                 {plan.activities.map(({ title, minutes }, index) => (

@@ -4,6 +4,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useAssistant } from '../../hooks/useAssistant';
 import { lessonPlanCall } from '../../utils/assistant/requests';
 import { activityLine, withoutBlankLines } from '../../utils/lessons/planForm';
+import { lengthProblem } from '../../utils/records/fields';
 import AssistantButton from '../assistant/AssistantButton';
 import SuggestionNote from '../assistant/SuggestionNote';
 import Button from '../common/Button';
@@ -36,7 +37,7 @@ export default function ReviseSheet({ plan, section, onAccept }) {
     const assistant = useAssistant(plan.courseId);
     const [words, setWords] = useState('');
     const [suggested, setSuggested] = useState();
-    const tooLong = words.length > LIMITS.line && `Use at most ${LIMITS.line} characters`;
+    const tooLong = lengthProblem(words, LIMITS.line);
 
     async function ask(instruction) {
         const reply = await assistant.ask((scrub) =>

@@ -51,10 +51,7 @@ export function useLessonMenu() {
                     icon: 'pushBack',
                     label: 'Push back',
                     detail: 'With the lessons that follow',
-                    onPress: () =>
-                        undoable(pushBackLessons([{ lessons: [plan] }]), ({ records }) =>
-                            movedMessage(records),
-                        ),
+                    onPress: () => undoable(pushBackLessons([{ lessons: [plan] }]), movedMessage),
                 },
             timetabled &&
                 !plan.taught && {

@@ -1,10 +1,11 @@
 import { useRecords } from '../../hooks/useRecords';
+import { newestFirst } from '../../utils/common/lists';
 import CardList from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import MaterialRow from './MaterialRow';
 
 export default function MaterialList() {
-    const materials = [...useRecords('materials')].sort((a, b) => b.createdAt - a.createdAt);
+    const materials = newestFirst(useRecords('materials'));
     return (
         <CardList
             header={

@@ -56,7 +56,7 @@ export default function CourseEditScreen({ course, navigation }) {
             </Columns>
             <Chips label="Level" options={Object.entries(LEVELS)} {...field('level')} />
             {!course && <StartFromCourse form={form} today={today} />}
-            <TimetableFields form={form} today={today} />
+            <TimetableFields form={form} course={course} today={today} />
             <ColorField {...field('color')} />
             <Card rows>
                 {values.classTimes.length > 0 && (

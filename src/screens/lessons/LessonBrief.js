@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import GenerateScreen from '../../components/assistant/GenerateScreen';
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
-import Progress from '../../components/common/Progress';
-import Screen from '../../components/common/Screen';
+
 import Stack from '../../components/common/Stack';
 import Field from '../../components/fields/Field';
 import LessonPicker from '../../components/lessons/LessonPicker';
@@ -40,35 +40,17 @@ export default function LessonBrief({ editing: { plan, update, unsaved }, where,
         detail: template.summary,
         onPress: () => start({ activities: activitiesFrom(template, plan.durationMin) }),
     }));
-    // The context describes this class, so a copy doesn't replace it, nor a topic already typed.
-    const copy = (source) =>
-        start({
-            ...contentOf(source),
-            context: plan.context || source.context,
-            topic: plan.topic || source.topic,
-        });
+    const copy = (source) => start({ ...contentOf(source), topic: plan.topic || source.topic });
     const discard = async () => (await edit(deleteLesson(where), 'Draft discarded')) && onDone();
 
-    if (assistant.busy)
-        return (
-            <Screen title="New lesson">
-                <Progress message="Drafting your lesson" detail={plan.topic} onCancel={assistant.cancel} />
-            </Screen>
-        );
     return (
-        <Screen
+        <GenerateScreen
             title="New lesson"
             actions={unsaved && <IconButton icon="trash" label="Discard draft" onPress={discard} />}
-            error={tried && !valid ? CHECK_THE_FIELDS : assistant.error}
-            footer={
-                <Button
-                    grow
-                    icon="sparkles"
-                    label="Generate"
-                    disabled={!assistant.online}
-                    onPress={ifValid(generate)}
-                />
-            }
+            assistant={assistant}
+            progress={{ message: 'Drafting your lesson', detail: plan.topic }}
+            error={tried && !valid && CHECK_THE_FIELDS}
+            onGenerate={ifValid(generate)}
         >
             <PlanDetails isNew plan={plan} update={update} errors={tried ? problems : {}} />
             <Field label="Or start without the assistant">
@@ -96,6 +78,6 @@ export default function LessonBrief({ editing: { plan, update, unsaved }, where,
                     />
                 </Stack>
             </Field>
-        </Screen>
+        </GenerateScreen>
     );
 }

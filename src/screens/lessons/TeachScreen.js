@@ -9,6 +9,7 @@ import Row from '../../components/common/Row';
 import Screen from '../../components/common/Screen';
 import Section from '../../components/common/Section';
 import SegmentBar from '../../components/common/SegmentBar';
+import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import Countdown from '../../components/lessons/Countdown';
 import MarkTaughtSheet from '../../components/lessons/MarkTaughtSheet';
@@ -20,22 +21,18 @@ import { useSchedule } from '../../hooks/useRecords';
 import { timeLabel } from '../../utils/common/dateLabels';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
-import { plannedSlot } from '../../utils/lessons/pushBack';
+import { plannedSlot } from '../../utils/lessons/subjects';
 
-export default function TeachScreen({ course, params, navigation }) {
+function Teaching({ course, plan, slot, navigation }) {
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
     const { openSheet } = useOverlays();
     const open = useOpen();
     const today = useToday();
-    const schedule = useSchedule(course?.id);
-    const { timer, goTo, togglePause, stop } = useLessonTimer(params.planId, today);
-    const plan = schedule.plans.find(({ id }) => id === params.planId);
-    if (!plan) return <MissingScreen what="lesson" />;
+    const { timer, goTo, togglePause, stop } = useLessonTimer(plan, today);
 
     const steps = plan.activities.map((activity, index) => ({ ...activity, index }));
     const current = steps[timer.step] ?? steps.at(-1);
     const [earlier, coming] = [steps.slice(0, current?.index), steps.slice(current?.index + 1)];
-    const slot = plannedSlot(schedule, plan);
 
     function finish() {
         stop();
@@ -107,7 +104,15 @@ export default function TeachScreen({ course, params, navigation }) {
                         <Text variant="title" aria-live="polite">
                             {current.title}
                         </Text>
-                        <Countdown timer={timer} minutes={current.minutes} />
+                        <Stack row wrap>
+                            <Countdown timer={timer} minutes={current.minutes} />
+                            <IconButton
+                                bare
+                                icon="undo"
+                                label="Restart this activity"
+                                onPress={() => goTo(current.index)}
+                            />
+                        </Stack>
                         <Text variant="large">{current.description}</Text>
                     </Card>
                 </>
@@ -127,5 +132,20 @@ export default function TeachScreen({ course, params, navigation }) {
             {stepList('Done', earlier)}
             {coming.length > 0 && <Button variant="link" label="Mark taught" onPress={markTaught} />}
         </Screen>
+    );
+}
+
+export default function TeachScreen({ course, params, navigation }) {
+    const schedule = useSchedule(course?.id);
+    const plan = schedule.plans.find(({ id }) => id === params.planId);
+    if (!plan) return <MissingScreen what="lesson" />;
+    return (
+        <Teaching
+            key={plan.id}
+            course={course}
+            plan={plan}
+            slot={plannedSlot(schedule, plan)}
+            navigation={navigation}
+        />
     );
 }

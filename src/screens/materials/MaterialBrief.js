@@ -1,8 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { useState } from 'react';
-import Button from '../../components/common/Button';
-import Progress from '../../components/common/Progress';
-import Screen from '../../components/common/Screen';
+import GenerateScreen from '../../components/assistant/GenerateScreen';
 import Chips from '../../components/fields/Chips';
 import Field from '../../components/fields/Field';
 import PickerBox from '../../components/fields/PickerBox';
@@ -36,28 +34,12 @@ export default function MaterialBrief({ brief, onChange, onSuggestion }) {
         });
     }
 
-    if (assistant.busy)
-        return (
-            <Screen title="New material">
-                <Progress
-                    message={`Drafting your ${MATERIAL_TYPES[type].toLowerCase()}`}
-                    onCancel={assistant.cancel}
-                />
-            </Screen>
-        );
     return (
-        <Screen
+        <GenerateScreen
             title="New material"
-            error={assistant.error}
-            footer={
-                <Button
-                    grow
-                    icon="sparkles"
-                    label="Generate"
-                    disabled={!assistant.online}
-                    onPress={generate}
-                />
-            }
+            assistant={assistant}
+            progress={{ message: `Drafting your ${MATERIAL_TYPES[type].toLowerCase()}` }}
+            onGenerate={generate}
         >
             <Chips
                 label="Kind"
@@ -88,6 +70,6 @@ export default function MaterialBrief({ brief, onChange, onSuggestion }) {
                     }
                 />
             </Field>
-        </Screen>
+        </GenerateScreen>
     );
 }

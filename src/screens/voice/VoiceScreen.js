@@ -19,6 +19,7 @@ import { useReports } from '../../hooks/useReports';
 import { voiceCall } from '../../utils/assistant/requests';
 import { routeFor } from '../../utils/assistant/voiceRoutes';
 import { courseTitle } from '../../utils/courses/courses';
+import { lengthProblem } from '../../utils/records/fields';
 import { openTasks } from '../../utils/tasks/tasks';
 
 const examplesFor = (course) => [
@@ -37,7 +38,7 @@ export default function VoiceScreen({ navigation }) {
     const tasks = openTasks(useRecords('tasks'));
     const [typed, setTyped] = useState('');
     const [answer, setAnswer] = useState();
-    const tooLong = typed.length > LIMITS.line && `Keep a request to ${LIMITS.line} characters.`;
+    const tooLong = lengthProblem(typed, LIMITS.line);
 
     // A reply that is still being read stops when she leaves. One that opens a screen is left to finish.
     useEffect(() => navigation.addListener('beforeRemove', () => Speech.stop()), [navigation]);

@@ -1,5 +1,6 @@
 import { currentStudents } from '../../utils/attendance/enrolment';
-import { newlyStranded, retimedLessons } from '../../utils/lessons/pushBack';
+import { newlyStranded, retimedLessons } from '../../utils/lessons/timetableChanges';
+import { changedTimetable } from '../../utils/timetable/missedRolls';
 import { editRecords, patch, put } from '../edit';
 import { selectActiveCourses, selectSchedule, selectStudents } from '../selectors';
 import { newStudent } from './students';
@@ -21,7 +22,7 @@ export const createCourse =
         );
         await dispatch(
             editRecords([
-                put('courses', { ...fields, id, teacherId: uid }),
+                put('courses', { ...fields, id, teacherId: uid, slotsSince: today }),
                 ...copied,
                 ...alignWeeks(getState(), fields.weekAOn),
             ]),
@@ -29,7 +30,16 @@ export const createCourse =
         return id;
     };
 
-/** Edits a timetable or days off. The result's `stranded` lists { formerCourse, lessons } that lost their class. */
+/** A restored course joins the A/B cycle that the others are on by now. */
+export const setArchived = (course, archived) => (dispatch, getState) => {
+    const cycle =
+        !archived && course.weekAOn && selectActiveCourses(getState()).find(({ weekAOn }) => weekAOn);
+    return dispatch(
+        editRecords([patch('courses', course, { archived, ...(cycle && { weekAOn: cycle.weekAOn }) })]),
+    );
+};
+
+/** Edits a timetable or days off. The result's `stranded` lists { former, lessons } that lost their class. */
 export const editCalendar =
     (changes, from) =>
     async (dispatch, getState, { loader }) => {
@@ -38,9 +48,8 @@ export const editCalendar =
         const before = getState();
         const result = await dispatch(editRecords(changes));
         const stranded = courseIds.map((courseId) => {
-            const after = selectSchedule(getState(), courseId);
-            const former = { ...selectSchedule(before, courseId), plans: after.plans };
-            return { formerCourse: former.course, lessons: newlyStranded(former, after, from) };
+            const former = selectSchedule(before, courseId);
+            return { former, lessons: newlyStranded(former, selectSchedule(getState(), courseId), from) };
         });
         return { ...result, stranded: stranded.filter(({ lessons }) => lessons.length > 0) };
     };
@@ -50,7 +59,7 @@ export const updateCourse =
     (course, changed, today) =>
     async (dispatch, getState, { loader }) => {
         await loader.load(['lessonPlans', 'daysOff'], [course.id]);
-        const fields = changed.slots ? { ...changed, slotsSince: today } : changed;
+        const fields = { ...changed, ...(changed.slots && changedTimetable(course, changed.slots, today)) };
         const before = selectSchedule(getState(), course.id);
         const retimed = retimedLessons(before, { ...before, course: { ...course, ...fields } }, today).map(
             ({ plan, start }) => patch('lessonPlans', plan, { start }),

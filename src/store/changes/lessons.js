@@ -1,10 +1,11 @@
 import { LIMITS } from '../../config/limits';
 import { PlainError } from '../../utils/common/errors';
 import { changedFields } from '../../utils/common/values';
-import { continuationOf, nextLessonAfter } from '../../utils/lessons/carryOver';
-import { copiesFor } from '../../utils/lessons/copy';
+import { continuationOf, nextLessonAfter, withCarried } from '../../utils/lessons/carryOver';
+import { copiesFor, hasCopyOf } from '../../utils/lessons/copy';
 import { withoutBlankLines } from '../../utils/lessons/planForm';
-import { plannedSlot, pushBack } from '../../utils/lessons/pushBack';
+import { pushBack } from '../../utils/lessons/pushBack';
+import { plannedSlot } from '../../utils/lessons/subjects';
 import { editRecords, patch, put, remove } from '../edit';
 import { draftKey, setLocal } from '../local';
 import { selectRecords } from '../records';
@@ -45,16 +46,16 @@ export const deleteLesson = (plan) => async (dispatch, getState) => {
     return { ...result, beforeUndo: () => dispatch(setLocal(key, draft)) };
 };
 
-/** Pushes back each { lessons, formerCourse } as one edit, with one undo. */
-export const pushBackLessons = (groups) => (dispatch, getState) => {
-    const moves = groups.flatMap(({ lessons, formerCourse }) =>
-        pushBack(selectSchedule(getState(), lessons[0].courseId), lessons, formerCourse),
+/** Pushes back each { lessons, former } as one edit, with one undo. The result also has the `moves`. */
+export const pushBackLessons = (groups) => async (dispatch, getState) => {
+    const moves = groups.flatMap(({ lessons, former }) =>
+        pushBack(selectSchedule(getState(), lessons[0].courseId), lessons, former),
     );
-    return dispatch(
-        editRecords(moves.map(({ plan, date, start }) => patch('lessonPlans', plan, { date, start }))),
-    );
+    const changes = moves.map(({ plan, date, start }) => patch('lessonPlans', plan, { date, start }));
+    return { ...(await dispatch(editRecords(changes))), moves };
 };
 
+/** Of several lessons, another course gets only those it lacks, so that a unit can be copied again as it grows. */
 export const copyLessons =
     (plans, courseIds, moment) =>
     async (dispatch, getState, { loader }) => {
@@ -63,9 +64,12 @@ export const copyLessons =
             plan,
             label: plannedSlot(selectSchedule(getState(), plan.courseId), plan)?.label,
         }));
-        const copies = courseIds.flatMap((courseId) =>
-            copiesFor(selectSchedule(getState(), courseId), sources, moment),
-        );
+        const copies = courseIds.flatMap((courseId) => {
+            const schedule = selectSchedule(getState(), courseId);
+            const lacking = sources.filter(({ plan }) => plans.length === 1 || !hasCopyOf(schedule, plan));
+            return copiesFor(schedule, lacking, moment);
+        });
+        if (copies.length === 0) throw new PlainError('Every one of these lessons is already there.');
         return dispatch(editRecords(copies.map((copy) => put('lessonPlans', copy))));
     };
 
@@ -78,14 +82,14 @@ export const markTaught =
         ];
         if (carried.length > 0) {
             const next = nextLessonAfter(selectSchedule(getState(), plan.courseId), plan, today);
-            const activities = [...carried, ...(next.plan?.activities ?? [])];
-            if (activities.length > LIMITS.planItems)
+            const fields = next.plan && withCarried(next.plan, plan, carried);
+            if (fields?.activities.length > LIMITS.planItems)
                 throw new PlainError(
                     `The next lesson would have more than ${LIMITS.planItems} activities. Carry fewer.`,
                 );
             changes.unshift(
                 next.plan
-                    ? patch('lessonPlans', next.plan, { activities })
+                    ? patch('lessonPlans', next.plan, fields)
                     : put('lessonPlans', continuationOf(plan, carried, next)),
             );
         }

@@ -11,6 +11,8 @@ export function groupBy(items, keyOf) {
 
 export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
 
+export const newestFirst = (records) => [...records].sort((a, b) => b.createdAt - a.createdAt);
+
 export const sumOf = (items, amountOf) => items.reduce((sum, item) => sum + amountOf(item), 0);
 
 export const replaceAt = (items, index, item) => items.map((old, at) => (at === index ? item : old));

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../config/limits';
 import { orderProblem } from '../common/dates';
+import { newestFirst } from '../common/lists';
 import { pick } from '../common/values';
 import { problemsOf } from '../records/fields';
 import { toClassTimes, toSlots } from '../timetable/classTimes';
@@ -21,7 +22,7 @@ export function courseFormValues(course, activeCourses) {
             ]),
             classTimes: toClassTimes(course.slots),
         };
-    const [latest] = [...activeCourses].sort((a, b) => b.createdAt - a.createdAt);
+    const [latest] = newestFirst(activeCourses);
     return {
         name: '',
         group: '',

@@ -1,9 +1,11 @@
 import { LIMITS } from '../../config/limits';
+import { sumOf } from '../common/lists';
+import { sameValue } from '../common/values';
 import { hasTimetable } from '../timetable/meetings';
 import { firstClasses } from './classes';
 import { contentOf } from './copy';
 import { whenKey } from './order';
-import { plannedSlot, sameSubject } from './pushBack';
+import { plannedSlot, sameSubject } from './subjects';
 
 /** Where unfinished activities would go: { plan } if the next lesson is planned, else its { date, start }. */
 export function nextLessonAfter(schedule, plan, today) {
@@ -29,9 +31,25 @@ export function nextLessonAfter(schedule, plan, today) {
     return { plan: next?.plan, date: next?.date, start: next?.slot.start };
 }
 
+/** The next lesson's fields once it opens with the `carried` activities, and lists what their lesson needed. */
+export const withCarried = (next, plan, carried) => ({
+    activities: [
+        // A lesson that is marked taught a second time has already carried them.
+        ...carried.filter((activity, index) => !sameValue(activity, next.activities[index])),
+        ...next.activities,
+    ],
+    resources: [...new Set([...next.resources, ...plan.resources])].slice(0, LIMITS.planItems),
+});
+
+export function carriedMessage({ topic, activities, durationMin }) {
+    const over = sumOf(activities, ({ minutes }) => minutes) - durationMin;
+    return `Marked as taught. The rest opens “${topic}”${over > 0 ? `, which is now ${over} min over` : ''}.`;
+}
+
 export const continuationOf = (plan, activities, { date, start }) => ({
     ...contentOf(plan),
     courseId: plan.courseId,
+    context: plan.context,
     topic: `${plan.topic}, continued`.slice(0, LIMITS.title),
     homework: undefined,
     activities,

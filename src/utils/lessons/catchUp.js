@@ -2,7 +2,7 @@ import { hasLeft } from '../attendance/enrolment';
 import { isAway } from '../attendance/rate';
 import { rollOn } from '../attendance/rolls';
 import { compareText, listLabel } from '../common/text';
-import { plannedSlot } from './pushBack';
+import { plannedSlot } from './subjects';
 
 const MOST_NAMES = 3;
 

@@ -1,11 +1,11 @@
+import { newestFirst } from '../common/lists';
 import { pick } from '../common/values';
 import { firstClasses } from './classes';
-import { sameSubject } from './pushBack';
+import { sameSubject } from './subjects';
 
 const CONTENT_FIELDS = [
     'topic',
     'gradeLevel',
-    'context',
     'durationMin',
     'objectives',
     'activities',
@@ -16,19 +16,25 @@ const CONTENT_FIELDS = [
     'extension',
 ];
 
-/** What a copy takes: the teaching, without its date or how it went. */
+/** What a copy takes: the teaching, without its date, how it went or its context, which describes one class. */
 export const contentOf = (plan) => pick(plan, CONTENT_FIELDS);
+
+export const hasCopyOf = ({ plans }, { id, topic, unit }) =>
+    plans.some((plan) => plan.topic === topic && plan.unit === unit) && !plans.some((plan) => plan.id === id);
 
 /** Copies of [{ plan, label }] for a course, on its next free classes in order. Any that don't fit are unscheduled. */
 export function copiesFor(schedule, sources, moment) {
+    const { course, plans } = schedule;
+    const ownContext = newestFirst(plans)[0]?.context ?? '';
     const copies = [];
     for (const { plan, label } of sources) {
-        const accepts = sameSubject(schedule.course, label);
-        const withCopies = { ...schedule, plans: [...schedule.plans, ...copies] };
+        const accepts = sameSubject(course, label);
+        const withCopies = { ...schedule, plans: [...plans, ...copies] };
         const [free] = firstClasses(withCopies, moment, 1, (entry) => !entry.plan && accepts(entry));
         copies.push({
             ...contentOf(plan),
-            courseId: schedule.course.id,
+            context: plan.courseId === course.id ? plan.context : ownContext,
+            courseId: course.id,
             date: free?.date,
             start: free?.slot.start,
         });

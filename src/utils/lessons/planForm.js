@@ -2,17 +2,26 @@ import { LEVELS } from '../../config/choices';
 import { ENTITIES } from '../../config/entities';
 import { LIMITS } from '../../config/limits';
 import { relativeDateLabel, timeLabel } from '../common/dateLabels';
+import { newestFirst } from '../common/lists';
 import { dotted } from '../common/text';
 import { pick } from '../common/values';
 import { fieldProblem, problemsOf } from '../records/fields';
 import { slotMinutes } from '../timetable/classTimes';
 import { classesOn, firstClasses } from './classes';
-import { plannedSlot } from './pushBack';
+import { plannedSlot } from './subjects';
 
 const USUAL_MINUTES = 45;
+const CIRCLE_TIME_MINUTES = 20;
 
 export const SECTIONS = { objectives: 'Objectives', activities: 'Activities', resources: 'Resources' };
 export const EXTRAS = { homework: 'Homework', support: 'Support', extension: 'Extension' };
+
+function likelyMinutes(course, slot, latest) {
+    const minutes = slot ? slotMinutes(slot) : (latest?.durationMin ?? USUAL_MINUTES);
+    // A preschool's class is the whole morning or day, and a lesson is a small part of it.
+    const partOfTheDay = course?.level === 'preschool' && minutes > 2 * USUAL_MINUTES;
+    return partOfTheDay ? (latest?.durationMin ?? CIRCLE_TIME_MINUTES) : minutes;
+}
 
 /** A new plan for the class the teacher came from, or else for the course's next free class. */
 export function startingPlan(schedule, { date, start }, moment) {
@@ -20,13 +29,13 @@ export function startingPlan(schedule, { date, start }, moment) {
     const entry = date
         ? classesOn(schedule, date).find(({ slot }) => slot && slot.start === start)
         : course && firstClasses(schedule, moment, 1, ({ plan }) => !plan)[0];
-    const newestFirst = [...plans].sort((a, b) => b.createdAt - a.createdAt);
-    const [latest] = newestFirst;
+    const written = newestFirst(plans);
+    const [latest] = written;
     // In a homeroom the unit belongs to the subject, not to the course.
     const latestOfSubject = entry?.slot.label
-        ? newestFirst.find((plan) => plannedSlot(schedule, plan)?.label === entry.slot.label)
+        ? written.find((plan) => plannedSlot(schedule, plan)?.label === entry.slot.label)
         : latest;
-    const minutes = entry ? slotMinutes(entry.slot) : (latest?.durationMin ?? USUAL_MINUTES);
+    const minutes = likelyMinutes(course, entry?.slot, latest);
     return {
         courseId: course?.id,
         topic: '',

@@ -7,6 +7,9 @@ const within = (value, { min, max }) => value >= min && value <= max;
 const unless = (valid, message) => (valid ? undefined : message);
 const firstProblem = (problems) => Object.values(problems).find(Boolean);
 
+export const lengthProblem = ({ length }, max) =>
+    unless(length <= max, `Use at most ${max} characters; this has ${length}`);
+
 const CHECKS = {
     id: (value) => unless(isText(value) && /^[\w-]{1,80}$/.test(value), 'Choose one'),
     date: (value) => unless(isDate(value), 'Pick a date'),
@@ -18,10 +21,8 @@ const CHECKS = {
     instant: (value) => unless(Number.isSafeInteger(value), 'Pick a date'),
     flag: (value) => unless(typeof value === 'boolean', 'Choose one'),
     oneOf: (value, { values }) => unless(values.includes(value), 'Choose one'),
-    text(value, { min, max }) {
-        if (!isText(value) || value.length < min) return 'Fill this in';
-        return unless(value.length <= max, `Use at most ${max} characters; this has ${value.length}`);
-    },
+    text: (value, { min, max }) =>
+        isText(value) && value.length >= min ? lengthProblem(value, max) : 'Fill this in',
     integer: (value, field) =>
         unless(
             Number.isInteger(value) && within(value, field),

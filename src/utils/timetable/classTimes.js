@@ -3,6 +3,7 @@ import { LIMITS } from '../../config/limits';
 import { timeLabel } from '../common/dateLabels';
 import { isTime, minutesOfDay, timeAtMinute } from '../common/dates';
 import { groupBy } from '../common/lists';
+import { lengthProblem } from '../records/fields';
 
 export const toClassTimes = (slots = []) =>
     [
@@ -10,7 +11,7 @@ export const toClassTimes = (slots = []) =>
             JSON.stringify([start, end, label, week]),
         ).values(),
     ].map((group) => {
-        const { weekday, ...shared } = group[0];
+        const { weekday, since, ...shared } = group[0];
         return { ...shared, weekdays: group.map((slot) => slot.weekday) };
     });
 
@@ -25,15 +26,18 @@ const clash = (a, b) =>
     a.start < b.end &&
     b.start < a.end;
 
+/** The courses that meet at the same time. That may be meant, so it is no error. */
+export const overlappingCourses = (classTime, courses) =>
+    courses.filter(({ slots }) => toClassTimes(slots).some((other) => clash(classTime, other)));
+
 export function classTimeProblems(classTime, others) {
     const { weekdays, start, end, label = '' } = classTime;
     if (weekdays.length === 0) return { weekdays: 'Pick at least one day' };
     if (!isTime(start) || !isTime(end)) return { end: 'Pick a start and an end' };
     if (end <= start) return { end: 'The class must end after it starts' };
-    if (label.length > LIMITS.label) return { label: `Use at most ${LIMITS.label} characters` };
     return others.some((other) => clash(classTime, other))
         ? { end: 'This overlaps another class of this course' }
-        : {};
+        : { label: lengthProblem(label, LIMITS.label) };
 }
 
 export const slotMinutes = ({ start, end }) => minutesOfDay(end) - minutesOfDay(start);

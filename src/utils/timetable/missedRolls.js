@@ -6,9 +6,22 @@ const LOOK_BACK_DAYS = 14;
 
 export const recentRange = (today) => ({ from: shiftDate(today, -LOOK_BACK_DAYS), to: today });
 
-/** Today's timetable says nothing about the days before it was set. */
+const meetsSince = (course, slot) => slot.since ?? course.slotsSince ?? dateOf(course.createdAt);
+
+/** A course's fields for new `slots`. A weekday that it already met on remembers since when. */
+export const changedTimetable = (course, slots, today) => ({
+    slotsSince: today,
+    slots: slots.map((slot) => {
+        const former = course.slots?.find(
+            ({ weekday, week }) => weekday === slot.weekday && (!week || week === slot.week),
+        );
+        return { ...slot, since: former && meetsSince(course, former) };
+    }),
+});
+
+/** A timetable says nothing about the days before it was set. */
 export const expectsRoll = (course, daysOff, date) =>
-    date >= (course.slotsSince ?? dateOf(course.createdAt)) && slotsOn(course, daysOff, date).length > 0;
+    slotsOn(course, daysOff, date).some((slot) => date >= meetsSince(course, slot));
 
 /** Recent dates on which the course met and no roll was saved, oldest first. */
 export function missedRollDates({ course, daysOff, rolls, students, today }) {

@@ -5,7 +5,8 @@ import { lessonsToCatchUp, missedSentence } from '../catchUp';
 import { classesOn, firstClasses, leadingClass, teachingDay } from '../classes';
 import { copiesFor } from '../copy';
 import { sortPlans, whenKey } from '../order';
-import { movedMessage, newlyStranded, pushBack } from '../pushBack';
+import { movedMessage, pushBack } from '../pushBack';
+import { newlyStranded } from '../timetableChanges';
 
 const slot = (weekday, start = '09:00', label) => ({
     weekday,
@@ -49,9 +50,26 @@ test('a free class absorbs the shift', () => {
 
 test('a lesson pushed past the end is unscheduled, and the teacher is told', () => {
     const plans = [lesson('02-08'), lesson('02-10')];
-    const moved = after({ course: { ...course, endsOn: '2027-02-12' }, daysOff, plans }, [plans[0]]);
-    expect(days(moved)).toEqual(['02-10', undefined]);
-    expect(movedMessage(moved)).toContain('“02-10”, now unscheduled');
+    const schedule = { course: { ...course, endsOn: '2027-02-12' }, daysOff, plans };
+    expect(days(after(schedule, [plans[0]]))).toEqual(['02-10', undefined]);
+    expect(movedMessage({ moves: pushBack(schedule, [plans[0]]) })).toContain('“02-10”, now unscheduled');
+});
+
+test('the teacher is told when a lesson ends up after a pinned one', () => {
+    const plans = [lesson('02-08', { topic: 'Osmosis' }), lesson('02-10', { topic: 'Test', pinned: true })];
+    expect(movedMessage({ moves: pushBack({ course, daysOff, plans }, [plans[0]]) })).toBe(
+        'Pushed back 1 lesson. “Osmosis” now comes after “Test”, which is pinned.',
+    );
+});
+
+test('in a homeroom a lesson of no subject takes a free class and displaces none', () => {
+    const homeroom = { id: 'c', slots: [slot(1, '09:00', 'Maths'), slot(1, '10:00', 'Reading')] };
+    const plans = [lesson('02-05'), lesson('02-08'), lesson('02-08', { start: '10:00' })];
+    expect(days(after({ course: homeroom, daysOff, plans }, [plans[0]]))).toEqual([
+        '02-22',
+        '02-08',
+        '02-08',
+    ]);
 });
 
 test('in a homeroom a lesson moves to the next class of its own subject', () => {
@@ -156,7 +174,7 @@ test('pushing back never loses a lesson, doubles one up, reorders them or lands 
 
 test('copies go onto the next free classes that have not begun, without how the lesson went', () => {
     const sources = [
-        { plan: lesson('01-04', { taught: true, reflection: 'Private' }) },
+        { plan: lesson('01-04', { taught: true, reflection: 'Private', context: 'Private' }) },
         { plan: lesson('01-06') },
     ];
     const copies = copiesFor({ course, daysOff, plans: [lesson('02-10')] }, sources, {
