@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { connect } from 'node:net';
 
 const PROGRAMS = [
-    { command: 'java -version', least: 11, name: 'Java 17, which the Firestore emulator runs on' },
+    { command: 'java -version', least: 17, name: 'Java 17, which the Firestore emulator runs on' },
     {
         command: 'firebase --version',
         least: 14,

@@ -1,4 +1,5 @@
 // The model only picks the intent. The words are written here, from the app's figures, so none is invented.
+import { countLabel } from '../common/countLabel.js';
 
 const UNKNOWN = { intent: 'unknown', reply: "I didn't understand; try 'open attendance for [course]'" };
 const TASKS_READ_ALOUD = 10;
@@ -19,27 +20,25 @@ export const SCREENS = {
     analysis: { name: 'the analysis', ofCourse: true },
 };
 
-const plural = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 function tasksReply({ tasks, taskCount }) {
     if (taskCount === 0) return 'You have no pending tasks.';
     const read = tasks
         .slice(0, TASKS_READ_ALOUD)
         .map(({ title, due }) => (due ? `${title}, due ${due}` : title));
     const more = taskCount > read.length ? `; and ${taskCount - read.length} more` : '';
-    return `You have ${plural(taskCount, 'pending task')}: ${read.join('; ')}${more}.`;
+    return `You have ${countLabel(taskCount, 'pending task')}: ${read.join('; ')}${more}.`;
 }
 
 const statusReply = ({ name, studentCount, attendanceRate, average, atRiskCount }) =>
     [
-        `${name} has ${plural(studentCount, 'student')}.`,
+        `${name} has ${countLabel(studentCount, 'student')}.`,
         attendanceRate === undefined
-            ? 'No attendance has been taken yet.'
+            ? 'There is no attendance rate yet.'
             : `Attendance is ${attendanceRate.toFixed(2)}%.`,
         average !== undefined && `The class average is ${average.toFixed(2)}.`,
         atRiskCount === 0
             ? 'Nobody is at risk.'
-            : `${plural(atRiskCount, 'student')} ${atRiskCount === 1 ? 'is' : 'are'} at risk.`,
+            : `${countLabel(atRiskCount, 'student')} ${atRiskCount === 1 ? 'is' : 'are'} at risk.`,
     ]
         .filter(Boolean)
         .join(' ');

@@ -2,6 +2,8 @@
 import { openDB } from 'idb';
 import { groupBy } from '../utils/common/lists';
 
+export const PRINT_FRAME_ID = 'page-to-print';
+
 const STORE = 'files';
 let connection;
 
@@ -58,8 +60,8 @@ export const files = {
         };
     },
 
-    // Downloads go straight from memory, so a browser has no cache of shared files.
-    clearCache: async () => {},
+    // Downloads go straight from memory, so all that lingers is the last page printed.
+    clearCache: async () => document.getElementById(PRINT_FRAME_ID)?.remove(),
 
     discard: async (uri) => URL.revokeObjectURL(uri),
 

@@ -1,4 +1,5 @@
 import { fileNameFor, MIME_TYPES } from '../utils/documents/fileNames';
+import { files, PRINT_FRAME_ID } from './files.web';
 
 const KEEP_DOWNLOAD_MS = 60_000;
 
@@ -10,12 +11,11 @@ export async function shareFile(title, extension, content) {
     setTimeout(() => URL.revokeObjectURL(link.href), KEEP_DOWNLOAD_MS);
 }
 
-let frame;
-
 // expo-print would print the app's own screen, so the page is printed from a frame of its own.
 async function print({ html }) {
-    frame?.remove();
-    frame = Object.assign(document.createElement('iframe'), {
+    await files.clearCache();
+    const frame = Object.assign(document.createElement('iframe'), {
+        id: PRINT_FRAME_ID,
         title: 'Page to print',
         srcdoc: html,
     });

@@ -9,10 +9,18 @@ export const SAVE_FAILED = 'Couldn’t save on this device. Free some space, the
 /** The only writer of an account's files. The store changes after the disk does, so it never shows more than is safe. */
 export function createJournal({ slots, ledger, store }) {
     const enqueue = createQueue();
+    const unwritten = new Map();
     let closed = false;
 
     const inTurn = (job) =>
         closed ? Promise.reject(new PlainError('This account is no longer open here.')) : enqueue(job);
+
+    async function writeUnwritten() {
+        for (const [key, value] of unwritten) {
+            await (value === undefined ? slots.remove(key) : slots.write(key, value));
+            unwritten.delete(key);
+        }
+    }
 
     async function reportingFailure(write) {
         try {
@@ -21,7 +29,12 @@ export function createJournal({ slots, ledger, store }) {
             store.dispatch(statusChanged({ saveFailed: true }));
             throw new PlainError(SAVE_FAILED, { cause });
         }
-        if (store.getState().status.saveFailed) store.dispatch(statusChanged({ saveFailed: false }));
+        if (!store.getState().status.saveFailed) return;
+        // The warning stays until the drafts that failed are written too.
+        await writeUnwritten().then(
+            () => store.dispatch(statusChanged({ saveFailed: false })),
+            () => {},
+        );
     }
 
     async function writeAllOrNone({ files, unswept }) {
@@ -64,10 +77,8 @@ export function createJournal({ slots, ledger, store }) {
             inTurn(async () => {
                 // The tap or key behind it gets its frame first.
                 await new Promise((resolve) => setTimeout(resolve));
-                const value = readValue();
-                return value === undefined
-                    ? slots.remove(key)
-                    : reportingFailure(() => slots.write(key, value));
+                unwritten.set(key, readValue());
+                return reportingFailure(writeUnwritten);
             }),
 
         /** Lets the writes already asked for finish, and refuses any more. */

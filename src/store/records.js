@@ -37,7 +37,7 @@ const storedIn = weakMapMemoize((files, entity) =>
 const selectAllStored = (state, entity, courseId, range) =>
     storedIn(selectFiles(state, entity, courseId, range), entity);
 
-const sortOut = weakMapMemoize((records, entity, ...goneParents) => {
+const splitLiveAndGone = weakMapMemoize((records, entity, ...goneParents) => {
     const fields = parentsOf(entity).map(([field]) => field);
     const live = [];
     const gone = new Set();
@@ -49,18 +49,20 @@ const sortOut = weakMapMemoize((records, entity, ...goneParents) => {
     return { live, gone: gone.size > 0 ? gone : NO_IDS };
 });
 
-function selectSorted(state, entity, courseId, range) {
-    const goneParents = parentsOf(entity).map(([, parent]) => selectSorted(state, parent, courseId).gone);
-    return sortOut(selectAllStored(state, entity, courseId, range), entity, ...goneParents);
+function selectLiveAndGone(state, entity, courseId, range) {
+    const goneParents = parentsOf(entity).map(
+        ([, parent]) => selectLiveAndGone(state, parent, courseId).gone,
+    );
+    return splitLiveAndGone(selectAllStored(state, entity, courseId, range), entity, ...goneParents);
 }
 
 /** The records that are neither deleted nor under a deleted parent, in no particular order. */
 export const selectRecords = (state, entity, courseId, range) =>
-    selectSorted(state, entity, courseId, range).live;
+    selectLiveAndGone(state, entity, courseId, range).live;
 
 /** Live records under a deleted parent. A parent that is merely missing may yet arrive, and doesn't count. */
 export function selectOrphans(state, entity, courseId) {
-    const { gone } = selectSorted(state, entity, courseId);
+    const { gone } = selectLiveAndGone(state, entity, courseId);
     return selectAllStored(state, entity, courseId).filter(
         (record) => !record.deleted && gone.has(record.id),
     );

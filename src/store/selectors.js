@@ -3,8 +3,8 @@ import { buildRolls } from '../utils/attendance/rolls';
 import { sortByName } from '../utils/common/names';
 import { comparePlain, compareText } from '../utils/common/text';
 import { sortPlans } from '../utils/lessons/order';
-import { preferenceKey } from './local';
-import { selectFiles, selectRecords } from './records';
+import { draftsIn, preferenceKey } from './local';
+import { selectDirty, selectFiles, selectRecords } from './records';
 
 export const NAME_ORDER = preferenceKey('nameOrder');
 
@@ -23,6 +23,12 @@ const monthOfRolls = weakMapMemoize(({ records }, students) =>
 );
 const rollsOf = weakMapMemoize((months, students) => months.flatMap((file) => monthOfRolls(file, students)));
 const scheduleOf = weakMapMemoize((plans, daysOff, course) => ({ course, daysOff, plans }));
+
+/** What exists only on this device, and so must outlast a sign-out. */
+export const selectWaiting = (state) => ({
+    changes: selectDirty(state).length,
+    drafts: draftsIn(state.local).length,
+});
 
 export const selectCourses = (state) => sortedCourses(selectRecords(state, 'courses'));
 

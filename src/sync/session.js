@@ -1,19 +1,13 @@
 import { editRecords, put } from '../store/edit';
 import { openingProblem } from '../store/loader';
-import { draftsIn } from '../store/local';
+
 import { openStore } from '../store/openStore';
 import { loadForToday } from '../store/preload';
-import { selectDirty } from '../store/records';
+import { selectWaiting } from '../store/selectors';
 import { sweep } from '../store/sweep';
 import { createQueue } from '../utils/common/queue';
 import { markPulledOnce } from './pull';
 import { startSync } from './startSync';
-
-/** What exists only on this device, and so must outlast a sign-out. */
-export const selectWaiting = (state) => ({
-    changes: selectDirty(state).length,
-    drafts: draftsIn(state.local).length,
-});
 
 /**
  * Which account is open on this device. Its state has a `phase`: starting, signedOut, elsewhere (another
@@ -67,13 +61,16 @@ function createSession(services) {
         }
     }
 
-    const end = (shouldErase) =>
-        close({ phase: 'signedOut' }, async ({ user, account }) => {
+    async function end(shouldErase) {
+        // Fetched first, so that a sign-out which can't finish doesn't look done.
+        const { auth } = await services.backend();
+        await close({ phase: 'signedOut' }, async ({ user, account }) => {
             await lastUser.write(null);
-            await (await services.backend()).auth.signOut();
+            await auth.signOut();
             await files.clearCache();
             if (account && shouldErase(selectWaiting(account.store.getState()))) await folderOf(user).erase();
         });
+    }
 
     async function eraseDeletedAccount(uid) {
         if (state.user?.uid !== uid) return;
@@ -95,6 +92,11 @@ function createSession(services) {
         if (!state.user || user?.uid === state.user.uid) return;
         if (!user) await lastUser.write(null);
         await close({ phase: 'signedOut', endedFor: state.user.email });
+    }
+
+    async function deleteEverywhere(uid) {
+        await (await services.backend()).deleteAccount(uid);
+        await enqueue(() => eraseDeletedAccount(uid));
     }
 
     const withAuth = (job) => enqueue(async () => job((await services.backend()).auth));
@@ -127,10 +129,7 @@ function createSession(services) {
                 const { account } = state;
                 if (!account || sync) return;
                 // The deletion may have been cut short, and nothing else can finish it once this device signs out.
-                const onAccountDeleted = () =>
-                    Promise.allSettled([backend.deleteAccount(account.uid)]).then(() =>
-                        enqueue(() => eraseDeletedAccount(account.uid)),
-                    );
+                const onAccountDeleted = () => deleteEverywhere(account.uid);
                 sync = startSync({
                     ...services,
                     account,
@@ -158,14 +157,13 @@ function createSession(services) {
 
         resetPassword: (email) => withAuth((auth) => auth.resetPassword(email)),
 
-        signOut: () => enqueue(() => end(({ changes, drafts }) => changes + drafts === 0)),
+        signOut: ({ discardDrafts } = {}) =>
+            enqueue(() => end(({ changes, drafts }) => changes === 0 && (discardDrafts || drafts === 0))),
 
         async deleteAccount(password) {
             const { uid } = state.user;
-            const backend = await services.backend();
-            await backend.auth.confirmPassword(password);
-            await backend.deleteAccount(uid);
-            await enqueue(() => eraseDeletedAccount(uid));
+            await (await services.backend()).auth.confirmPassword(password);
+            await deleteEverywhere(uid);
         },
     };
 }

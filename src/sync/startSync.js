@@ -1,4 +1,5 @@
 import { selectDirty } from '../store/records';
+import { statusChanged } from '../store/reducers';
 import { createQueue } from '../utils/common/queue';
 import { isRefusal, push } from './push';
 import { syncRound } from './syncRound';
@@ -22,6 +23,9 @@ export function startSync({ account, remote, network, onForeground, onAccountDel
         if (!stopped) timer = setTimeout(run, delay);
     }
 
+    const reportFirstPull = (status) =>
+        store.getState().status.pulledOnce || store.dispatch(statusChanged(status));
+
     async function exchange() {
         // A refusal may mean a wrong clock or a newer copy, and a full round settles both.
         if (!needsFullRound && !(await push(account, remote))) return;
@@ -32,6 +36,7 @@ export function startSync({ account, remote, network, onForeground, onAccountDel
     async function attempt() {
         queuedRun = undefined;
         if (stopped || !network.isOnline()) return false;
+        reportFirstPull({ firstPullFailed: false });
         try {
             await exchange();
             if (selectDirty(store.getState()).length === 0) {
@@ -40,10 +45,13 @@ export function startSync({ account, remote, network, onForeground, onAccountDel
             }
         } catch (error) {
             needsFullRound = true;
-            if (isRefusal(error) && (await remote.isAccountDeleted().catch(() => false))) {
-                stopped = true;
-                onAccountDeleted();
-            }
+            reportFirstPull({ firstPullFailed: true });
+            // If either call fails, the retry below comes back here.
+            if (isRefusal(error))
+                await remote
+                    .isAccountDeleted()
+                    .then((deleted) => deleted && onAccountDeleted())
+                    .catch(() => {});
         }
         runIn(retryMs);
         retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);

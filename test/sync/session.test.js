@@ -49,6 +49,12 @@ test('a draft keeps the files through a sign-out', async () => {
     expect((await signIn(uid)).getState().local[key]).toEqual({ topic: 'Halves' });
 });
 
+test('discarding the drafts leaves nothing on the device', async () => {
+    await (await signIn(uid)).dispatch(setLocal(draftKey('plan', undefined, 'one'), { topic: 'Halves' }));
+    await session.signOut({ discardDrafts: true });
+    expect(filesOf(uid).size).toBe(0);
+});
+
 test('one account signs out mid-sync and another signs in', async () => {
     const first = await signIn(uid);
     await first.addTask('Hers');
@@ -89,7 +95,10 @@ test('edits that wait while the password is reset are backed up at the next sign
 test('a device that reads the deletion marker finishes the deletion and erases its copy', async () => {
     await (await signIn(uid)).addTask('Gone');
     await admin.db.doc(`deletedAccounts/${uid}`).set({});
+    deleteAccount.mockRejectedValueOnce(new Error('Cut off'));
+    await session.syncNow();
+    expect(session.getState().phase).toBe('open');
     await Promise.all([signedOut(), session.syncNow()]);
-    expect(deleteAccount).toHaveBeenCalledTimes(1);
+    expect(deleteAccount).toHaveBeenCalledTimes(2);
     expect(filesOf(uid).size).toBe(0);
 });

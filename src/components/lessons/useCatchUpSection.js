@@ -1,8 +1,9 @@
+import { useDispatch } from 'react-redux';
 import { useOverlays } from '../../context/OverlayContext';
 import { useEdit } from '../../hooks/useEdit';
-import { useRolls, useSchedule, useStudents } from '../../hooks/useRecords';
+import { useRolls, useSchedule } from '../../hooks/useRecords';
 import { setCaughtUp } from '../../store/changes/attendance';
-import { hideClassmates } from '../../utils/assistant/scrub';
+import { hiderFor } from '../../store/scrubber';
 import { shortDateLabel } from '../../utils/common/dateLabels';
 import { countLabel, dotted } from '../../utils/common/text';
 import { tracksCatchUp } from '../../utils/courses/courses';
@@ -17,17 +18,17 @@ import { pageItems } from '../sheets/pageItems';
 export function useCatchUpSection(course, student) {
     const { openSheet } = useOverlays();
     const { edit } = useEdit();
-    const classmates = useStudents(course.id);
+    const dispatch = useDispatch();
     const rolls = useRolls(course.id);
     const { plans } = useSchedule(course.id);
     const debts = tracksCatchUp(course) ? lessonsToCatchUp(student.id, plans, rolls) : [];
 
-    const page = () =>
+    const page = async () =>
         catchUpSheet({
             course,
             student,
             plans: debts.map(({ plan }) => plan).reverse(),
-            hideOthers: hideClassmates(classmates, student),
+            hideOthers: await dispatch(hiderFor(student)),
         });
     const share = () =>
         openSheet(

@@ -21,7 +21,7 @@ function namesakeKey({ course, rows, atRisk }, said) {
 }
 
 export default function Insights({ reports }) {
-    const assistant = useAssistant();
+    const assistant = useAssistant(reports.length === 1 ? reports[0].course.id : undefined);
     const [insights, setInsights] = useState();
 
     async function ask() {

@@ -21,12 +21,14 @@ import { removeAt, replaceAt } from '../../utils/common/lists';
 import { countLabel } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
 import {
+    categoryIdsOf,
     copyOfSetup,
     nextPeriod,
     scaleProblems,
     setupIsValid,
     setupOf,
     startingSetup,
+    withMiddlePassMark,
 } from '../../utils/grades/evaluation';
 
 const SCALE_FIELDS = { min: 'Minimum', max: 'Maximum', passMark: 'Pass mark' };
@@ -65,6 +67,8 @@ export default function EvaluationScreen({ course }) {
     const grades = useRecords('grades', course.id);
     const [saved] = useState(gradebook.scale && setupOf(gradebook.scale, gradebook.pages));
 
+    const [passMarkChosen, setPassMarkChosen] = useState(Boolean(saved));
+
     async function save(setup) {
         await dispatch(saveEvaluation(course.id, saved, setup));
         toast('Evaluation saved');
@@ -75,15 +79,21 @@ export default function EvaluationScreen({ course }) {
         initial: saved ?? startingSetup(today),
         validate: (setup) => ({ setup: !setupIsValid(setup, grades) }),
         onSubmit(setup) {
-            const kept = new Set(setup.periods.flatMap(({ categories }) => categories.map(({ id }) => id)));
+            const kept = new Set(categoryIdsOf(setup));
+            // Another device may have scores in a category that looks empty here.
+            if (!saved || categoryIdsOf(saved).every((id) => kept.has(id))) return save(setup);
             const lost = gradebook.pages
                 .flatMap(({ assessments }) => assessments)
                 .filter(({ categoryId }) => !kept.has(categoryId));
-            if (lost.length === 0) return save(setup);
+
             return openSheet(
                 <ConfirmSheet
-                    title={`Delete ${countLabel(lost.length, 'assessment')}?`}
-                    message="They belong to a period or category that you removed. Their scores go too, and this can’t be undone."
+                    title={
+                        lost.length > 0
+                            ? `Delete ${countLabel(lost.length, 'assessment')}?`
+                            : 'Delete what you removed?'
+                    }
+                    message="A period or category takes its assessments and scores with it, on all your devices. This can’t be undone."
                     confirmLabel="Delete and save"
                     onConfirm={() => save(setup)}
                 />,
@@ -92,7 +102,15 @@ export default function EvaluationScreen({ course }) {
     });
     const leave = useLeaveGuard(form.dirty);
     const { scale, periods } = form.values;
-    const scaleField = fieldsOfPart(scale, {}, (next) => form.set({ scale: next }));
+    const scaleField = fieldsOfPart(scale, {}, (next) => {
+        const chosen = passMarkChosen || next.passMark !== scale.passMark;
+        setPassMarkChosen(chosen);
+        form.set({ scale: chosen ? next : withMiddlePassMark(next) });
+    });
+    function copySetup(setup) {
+        setPassMarkChosen(true);
+        form.set(setup);
+    }
     const setPeriods = (next) => form.set({ periods: next });
 
     return (
@@ -102,7 +120,7 @@ export default function EvaluationScreen({ course }) {
             form={form}
             submitLabel="Save evaluation"
         >
-            {!saved && <StartingNote onCopy={form.set} />}
+            {!saved && <StartingNote onCopy={copySetup} />}
             <Section padded title="Scale">
                 <Columns minWidth={72} gap="sm">
                     {Object.entries(SCALE_FIELDS).map(([name, label]) => (

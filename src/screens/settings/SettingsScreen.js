@@ -6,27 +6,27 @@ import Text from '../../components/common/Text';
 import TextField from '../../components/fields/TextField';
 import BackupStatus from '../../components/settings/BackupStatus';
 import DeleteAccountSheet from '../../components/settings/DeleteAccountSheet';
-import ConfirmSheet from '../../components/sheets/ConfirmSheet';
+import { useSignOut } from '../../components/settings/useSignOut';
 import FormSheet from '../../components/sheets/FormSheet';
 import { useAccount } from '../../context/AccountContext';
 import { useOverlays } from '../../context/OverlayContext';
-import { useServices } from '../../context/ServicesContext';
+
 import { useAction } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { shareFile } from '../../services/sharing';
 import { saveRecord } from '../../store/edit';
 import { exportRecords } from '../../store/exportRecords';
-import { selectWaiting } from '../../sync/session';
-import { countLabel, listLabel } from '../../utils/common/text';
+import { selectWaiting } from '../../store/selectors';
 import { problemsOf } from '../../utils/records/fields';
 
 export default function SettingsScreen() {
     const dispatch = useDispatch();
-    const { session } = useServices();
+
     const { user } = useAccount();
     const { openSheet } = useOverlays();
     const [profile] = useRecords('profile');
-    const { changes, drafts } = useSelector(selectWaiting, shallowEqual);
+    const waiting = useSelector(selectWaiting, shallowEqual);
+    const signOut = useSignOut(waiting);
     const pulledOnce = useSelector((state) => state.status.pulledOnce);
     const exporting = useAction(async () =>
         shareFile('Bellbook data', 'json', JSON.stringify(await dispatch(exportRecords()))),
@@ -47,27 +47,9 @@ export default function SettingsScreen() {
             </FormSheet>,
         );
 
-    function signOut() {
-        if (changes + drafts === 0) return session.signOut();
-        const waiting = listLabel(
-            [
-                changes > 0 && `${countLabel(changes, 'change')} not backed up`,
-                drafts > 0 && countLabel(drafts, 'unsaved draft'),
-            ].filter(Boolean),
-        );
-        return openSheet(
-            <ConfirmSheet
-                title="Some work is only on this device"
-                message={`You have ${waiting}. If you sign out, your records stay on this device until you next sign in here.`}
-                confirmLabel="Sign out anyway"
-                onConfirm={session.signOut}
-            />,
-        );
-    }
-
     return (
         <Screen title="Settings">
-            <BackupStatus waiting={changes} pulledOnce={pulledOnce} />
+            <BackupStatus waiting={waiting.changes} pulledOnce={pulledOnce} />
             <Section title="Account">
                 <Row
                     icon="edit"

@@ -4,6 +4,7 @@ import AssistantButton from '../../components/assistant/AssistantButton';
 import SuggestionNote from '../../components/assistant/SuggestionNote';
 import Button from '../../components/common/Button';
 import FormScreen from '../../components/common/FormScreen';
+import MissingScreen from '../../components/common/MissingScreen';
 import TextField from '../../components/fields/TextField';
 import { useLeaveGuard } from '../../components/sheets/useLeaveGuard';
 import { useOverlays } from '../../context/OverlayContext';
@@ -24,6 +25,7 @@ export default function ObservationScreen({ course, student, params }) {
     const { edit } = useEdit();
     const assistant = useAssistant(course.id);
     const observation = useRecords('observations', course.id).find(({ id }) => id === params.observationId);
+    const [missing] = useState(params.observationId && !observation);
     const [ownWords, setOwnWords] = useState(null);
     const form = useForm({
         initial: { text: observation?.text ?? '', aiAssisted: observation?.aiAssisted ?? false },
@@ -58,6 +60,7 @@ export default function ObservationScreen({ course, student, params }) {
 
     const remove = async () =>
         (await edit(deleteRecord('observations', observation), 'Observation deleted')) && leave();
+    if (missing) return <MissingScreen what="observation" />;
     return (
         <FormScreen
             title="Observation"

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/common/Button';
 import Columns from '../../components/common/Columns';
 import FormScreen from '../../components/common/FormScreen';
+import MissingScreen from '../../components/common/MissingScreen';
 import CourseField from '../../components/fields/CourseField';
 import DateField from '../../components/fields/DateField';
 import TextField from '../../components/fields/TextField';
@@ -21,6 +23,7 @@ export default function TaskEditScreen({ params }) {
     const { edit } = useEdit();
     const today = useToday();
     const task = useRecords('tasks').find(({ id }) => id === params.taskId);
+    const [missing] = useState(params.taskId && !task);
     const form = useForm({
         initial: { title: task?.title ?? '', courseId: task?.courseId, ...splitDue(task?.dueAt) },
         validate: ({ title }) => problemsOf('tasks', { title }),
@@ -40,6 +43,7 @@ export default function TaskEditScreen({ params }) {
     const leave = useLeaveGuard(form.dirty);
     const remove = async () => (await edit(deleteRecord('tasks', task), 'Task deleted')) && leave();
 
+    if (missing) return <MissingScreen what="task" />;
     return (
         <FormScreen title={task ? 'Edit task' : 'New task'} form={form} submitLabel="Save task">
             <TextField

@@ -125,3 +125,19 @@ test('a draft survives a restart, and a cleared one stays cleared', async () => 
     await device.dispatch(setLocal(key, undefined));
     expect((await device.restart()).getState().local).toEqual({});
 });
+
+test('a draft that met a full disk is written with the next save, and the warning stays until then', async () => {
+    const device = await openDevice();
+    const key = draftKey('plan', undefined, 'one');
+    device.folder.beforeChange = (name) => {
+        if (name.startsWith('draft')) throw new Error('No space');
+    };
+    await device.dispatch(setLocal(key, { topic: 'Halves' }));
+    await device.addTask('Small enough');
+    expect(device.getState().status.saveFailed).toBe(true);
+
+    device.folder.beforeChange = () => {};
+    await device.addTask('Room again');
+    expect(device.getState().status.saveFailed).toBe(false);
+    expect((await device.restart()).getState().local[key]).toEqual({ topic: 'Halves' });
+});

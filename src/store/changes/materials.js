@@ -11,13 +11,15 @@ export const saveMaterial =
         return dispatch(saveRecord('materials', existing, { ...fields, ...stored, id }));
     };
 
-/** The file's bytes are held in the result, so that Undo can put them back. */
+/** The file's bytes are held in the result, so that Undo can put them back. A file out of reach stays until the account goes. */
 export const deleteMaterial =
     (material) =>
     async (dispatch, getState, { mediaStore }) => {
-        const bytes = material.fileKey && (await mediaStore?.get(material.fileKey));
+        const bytes = material.fileKey && (await mediaStore?.get(material.fileKey).catch(() => {}));
         const result = await dispatch(deleteRecord('materials', material));
         if (!bytes) return result;
-        await mediaStore.remove(material.fileKey);
-        return { ...result, beforeUndo: () => mediaStore.put(material.fileKey, bytes) };
+        return mediaStore.remove(material.fileKey).then(
+            () => ({ ...result, beforeUndo: () => mediaStore.put(material.fileKey, bytes) }),
+            () => result,
+        );
     };

@@ -1,6 +1,7 @@
 // Takes students' names out of free text. Names are matched as whole words, without case or accents.
 import { groupBy } from '../common/lists';
 import { foldText } from '../common/text';
+import { birthDateHider } from './birthDates';
 
 const UNSPACED = '\\u0e00-\\u0e7f\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
 // Scripts that are written without spaces are matched letter by letter.
@@ -76,26 +77,34 @@ function replacer(rules, joinRivals) {
 
 /**
  * `topic` turns anyone's full name into their first name. `text` also does so for a lone capitalised last
- * name of the `classmates`, unless it is a classmate's first name too.
+ * name of the `classmates`, unless it is a classmate's first name too or in one of the `keptTitles`. Both hide birth dates.
  */
-export function createScrubber(everyone, classmates = everyone) {
+export function createScrubber(everyone, classmates = everyone, keptTitles = []) {
     const fullNames = everyone.flatMap((student) => fullNameRules(student, student.firstName));
     const loneNames = classmates.flatMap(({ firstName, lastName }) => [
         ...loneRules(lastName, firstName),
         ...loneRules(firstName, undefined),
     ]);
     const either = (firstNames) => (firstNames.length > 2 ? 'a student' : firstNames.join(' or '));
-    return { topic: replacer(fullNames, either), text: replacer([...fullNames, ...loneNames], either) };
+    const titles = keptTitles.map((title) => ({ words: wordsOf(title) }));
+    const hideBirthDates = birthDateHider(everyone);
+    function scrubberOf(rules) {
+        const hideNames = replacer(rules, either);
+        return (text) => hideNames(hideBirthDates(text));
+    }
+    return { topic: scrubberOf(fullNames), text: scrubberOf([...fullNames, ...loneNames, ...titles]) };
 }
 
 /** For a page that goes home with one student, and must name no other. As above, a `topic` keeps lone last names. */
-export function hideClassmates(students, keptStudent) {
+export function hideClassmates(everyone, keptStudent) {
     const rulesFor = (loneParts) =>
-        students.flatMap((student) => {
+        everyone.flatMap((student) => {
             const replacement = student.id === keptStudent.id ? undefined : 'a classmate';
             return [
                 ...fullNameRules(student, replacement),
-                ...loneParts.flatMap((part) => loneRules(student[part], replacement)),
+                ...(student.courseId === keptStudent.courseId ? loneParts : []).flatMap((part) =>
+                    loneRules(student[part], replacement),
+                ),
             ];
         });
     const only = ([replacement]) => replacement;

@@ -12,6 +12,7 @@ const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const LIST_MARKER = /^(?:[#(]?\d+\s*[.):\-–]*\s*|[•·*▪◦●○‣☐□✓>]+\s*|[-–—]+\s*(?=\p{L})|[a-z]\)\s+)+/u;
 const HEADING_WORDS =
     /\b(class|list|roster|register|students|pupils|attendance|totals?|report|export(ed)?|generated|teacher|school|lista|klasse|classe)\b/i;
+const ASIDE = /\([^()]*\)|\[[^[\]]*\]/g;
 const MOST_WORDS = 7;
 
 export const UNREADABLE_CAUSE =
@@ -57,9 +58,11 @@ export function namesFromLines(lines) {
         .filter((line) => /[\p{L}\ufffd]/u.test(line));
     return written.map((line, index) => {
         const atAnEnd = index < 3 || index >= written.length - 2;
+        const name = tidyCell(line.replace(ASIDE, ' ')) || line;
         return {
-            ...splitName(line),
-            doubtful: !looksLikeName(line) || (atAnEnd && HEADING_WORDS.test(line)),
+            ...splitName(name),
+            aside: line.match(ASIDE)?.join(' '),
+            doubtful: !looksLikeName(name) || (atAnEnd && HEADING_WORDS.test(line)),
         };
     });
 }
@@ -79,7 +82,8 @@ export function entryProblem(entry) {
 export function toReviewEntries(names, existingStudents) {
     // Counted, so that a second student of the same name still starts ticked.
     const unmatched = new Map();
-    const keyOf = (name) => foldText(fullName(name));
+    // In any order, since the list may yet be swapped.
+    const keyOf = (name) => foldText(fullName(name)).split(' ').sort().join();
     for (const student of existingStudents)
         unmatched.set(keyOf(student), (unmatched.get(keyOf(student)) ?? 0) + 1);
 
@@ -93,8 +97,9 @@ export function toReviewEntries(names, existingStudents) {
     }
 
     return names.map((name, key) => {
-        const note = reasonToLeaveOut(name);
-        return { key, firstName: name.firstName, lastName: name.lastName, ticked: !note, note };
+        const reason = reasonToLeaveOut(name);
+        const note = reason ?? (name.aside && `Left out: ${name.aside}`);
+        return { key, firstName: name.firstName, lastName: name.lastName, ticked: !reason, note };
     });
 }
 

@@ -1,12 +1,14 @@
+export { countLabel } from '../../../functions/common/countLabel';
+
+// Letters that have no accent to take off.
+const PLAIN_SPELLING = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+
 const collator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
 
 export const compareText = (a, b) => collator.compare(a, b);
 
 /** Orders dates, times and other values that sort by code point. */
 export const comparePlain = (a, b) => (a < b ? -1 : Number(a > b));
-
-/** "1 class", "2 classes" */
-export const countLabel = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
 /** "Ana", "Ana and Ben", "Ana, Ben and Cy" */
 export const listLabel = (items) =>
@@ -19,5 +21,5 @@ export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 export const foldText = (text) =>
     text
         .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .toLowerCase();
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]|[łøđıßæœ]/g, (letter) => PLAIN_SPELLING[letter] ?? '');

@@ -44,6 +44,13 @@ export const setupOf = (scale, pages) => ({
     })),
 });
 
+export const categoryIdsOf = ({ periods }) =>
+    periods.flatMap(({ categories }) => categories.map(({ id }) => id));
+
+/** Until she chooses one, so that 5 out of 10 doesn't become 5 out of 100. */
+export const withMiddlePassMark = (scale) =>
+    scale.max > scale.min ? { ...scale, passMark: Number(((scale.min + scale.max) / 2).toFixed(2)) } : scale;
+
 const withoutId = ({ id, ...fields }) => fields;
 
 export const copyOfSetup = ({ scale, periods }) => ({

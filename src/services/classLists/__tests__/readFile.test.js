@@ -24,6 +24,7 @@ test.each(
         'last names first': 'Fink, Chloé\nde la Cruz, Hugo\nvan Dijk, Mary Ann',
         'numbers, bullets, blanks and a title':
             'Class 5A\n\n1. Fink, Chloé\n\n• Hugo  de la Cruz\n3) Mary Ann van Dijk\nTotal: 3',
+        'notes in brackets': 'Chloé Fink (nut allergy)\nHugo [Hugh] de la Cruz\nMary Ann van Dijk (5B)',
         'one line': 'Chloé Fink, Hugo de la Cruz, Mary Ann van Dijk',
         'a table': TABLE,
         semicolons: `sep=;\n${TABLE.replaceAll(',', ';')}`,
@@ -52,6 +53,12 @@ test('a workbook, even one whose sheet is over 512 KB', async () => {
             'List.XLSX',
         ),
     ).toEqual(CLASS);
+});
+
+test('a student already in the course is recognised with the names swapped', async () => {
+    expect(
+        await ticked('Fink Chloé\nOkafor Ben', 'list.txt', [{ firstName: 'Chloé', lastName: 'Fink' }]),
+    ).toEqual(['Okafor|Ben']);
 });
 
 test('unclear columns are left for the teacher to choose', async () => {

@@ -30,6 +30,9 @@ test.each([
     ['Петров и Иван Петров', 'Иван и Иван'],
     ['今天王小明很好', '今天小明很好'],
     ['Ask Isla. Brown paper is out.', 'Ask Isla. Isla paper is out.'],
+    ['Born 4 May 2016, May 4th, 2016, 4 de mayo de 2016', 'Born [date], [date], [date]'],
+    ['04/05/2016, 5-4-16 or 2016-05-04', '[date], [date] or [date]'],
+    ['4 July 1776, 05/05/2016 and 4/5 of 2016', '4 July 1776, 05/05/2016 and 4/5 of 2016'],
 ])('%s leaves as %s', (typed, sent) => expect(scrub.text(typed)).toBe(sent));
 
 test('a topic keeps lone words, but not full names', () => {
@@ -45,6 +48,20 @@ test('a last name that is a classmate’s first name stays, and one that is shar
         ].map(([firstName, lastName]) => ({ firstName, lastName })),
     );
     expect(text('James helps Mia James, and Wood too')).toBe('James helps Mia, and James or Leo too');
+});
+
+test('a course keeps its title when a student shares a word of it', () => {
+    const pupils = [{ firstName: 'Tom', lastName: 'French' }];
+    expect(
+        createScrubber(pupils, pupils, ['French 5A']).text('French 5A, with Tom French. Ask French.'),
+    ).toBe('French 5A, with Tom. Ask Tom.');
+});
+
+test('a page for one student hides a full name from another course, and keeps its ordinary words', () => {
+    const elsewhere = { id: 'other', courseId: 'other', firstName: 'May', lastName: 'Sharma' };
+    expect(hideClassmates([...students, elsewhere], students[0]).text('Ask May Sharma in May')).toBe(
+        'Ask a classmate in May',
+    );
 });
 
 test('a page for one student names no other', () => {

@@ -10,6 +10,10 @@ test.each(['obrien', 'O’Brien', "O'Brien, Zoe", 'bri zo '])('"%s" finds her', 
     expect(searchByName(students, query)).toEqual([students[0]]),
 );
 
+test('letters with a stroke are found from a plain keyboard', () => {
+    expect(searchByName([{ firstName: 'Łukasz', lastName: 'Sørensen' }], 'lukasz soren')).toHaveLength(1);
+});
+
 test('a particle is not an initial, so two Hugos C. need their full names', () => {
     expect(initialsOf(students[1])).toBe('HC');
     expect([...withSharedShortNames(students)]).toEqual(students.slice(1));
