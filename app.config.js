@@ -19,6 +19,7 @@ module.exports = {
         adaptiveIcon: { foregroundImage: asset('adaptive-icon.png'), backgroundColor: '#24456F' },
         // Children's records stay out of the phone's cloud backup; sync is their backup.
         allowBackup: false,
+        blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     web: {
         bundler: 'metro',
@@ -28,7 +29,8 @@ module.exports = {
     },
     plugins: [
         'expo-font',
-        'expo-localization',
+        // The words are English and the grids scroll left to right, so the layout isn't mirrored.
+        ['expo-localization', { supportsRTL: false }],
         '@react-native-community/datetimepicker',
         [
             'expo-splash-screen',

@@ -23,10 +23,10 @@ const DOCUMENT_TITLE = {
 function UnderOverlays({ children }) {
     const Host = useLaterParts()?.OverlayHost;
     const overlays = useOverlays();
-    // Android ignores aria-modal, so TalkBack has to be kept from what lies under a sheet.
+    // A phone's screen reader has to be kept from what lies under a sheet. A browser's dialog does that itself.
     const covered = useSyncExternalStore(
         overlays.subscribe,
-        () => Platform.OS === 'android' && Boolean(overlays.getState().sheet),
+        () => Platform.OS !== 'web' && Boolean(overlays.getState().sheet),
     );
     return (
         <>
@@ -69,6 +69,8 @@ export default function RootNavigator() {
     const screenOptions = {
         headerShown: false,
         cardStyle: { flex: 1 },
+        // Said outright, or turning the animation off would take the swipe with it.
+        gestureEnabled: Platform.OS === 'ios',
         ...(useReducedMotion() && { animation: 'none' }),
     };
     useWarmUp();

@@ -1,6 +1,16 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
 // A device with no motor rejects, and the tap has its effect all the same.
-export const tick = () => Haptics.selectionAsync().catch(() => {});
+const quietly = (feedback) => feedback.catch(() => {});
+
+// On Android a selection would be a 50 ms buzz, too much for every name on a roll.
+export const tick = () =>
+    quietly(
+        Platform.OS === 'android'
+            ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
+            : Haptics.selectionAsync(),
+    );
+
 export const confirmSaved = () =>
-    Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(() => {});
+    quietly(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success));

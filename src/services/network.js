@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { onForeground } from './foreground';
 
 // Left on, NetInfo would call a third party's address to test the connection.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -11,6 +12,9 @@ NetInfo.addEventListener(({ isConnected }) => {
     online = !online;
     listeners.forEach((listener) => listener());
 });
+
+// iOS reports no changes while the app is in the background.
+onForeground(NetInfo.refresh);
 
 export const network = {
     isOnline: () => online,

@@ -19,7 +19,7 @@ export default function ModalLayer({ onRequestClose, children }) {
         return () => subscription.remove();
     }, [onRequestClose]);
     return (
-        <View aria-modal style={StyleSheet.absoluteFill}>
+        <View accessibilityViewIsModal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
             {children}
         </View>
     );

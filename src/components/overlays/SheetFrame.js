@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Suspense, useMemo, useState } from 'react';
+import { Suspense, useMemo, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetContext, useOverlays } from '../../context/OverlayContext';
@@ -22,7 +22,12 @@ export default function SheetFrame({ children }) {
     const { top, bottom } = useSafeAreaInsets();
     const [unsaved, setUnsaved] = useState(false);
     const [asking, setAsking] = useState(false);
-    const requestClose = useStableCallback(() => (unsaved ? setAsking(true) : closeSheet()));
+    const scroller = useRef(null);
+    const requestClose = useStableCallback(() => {
+        if (!unsaved) return closeSheet();
+        scroller.current?.scrollTo({ y: 0 });
+        return setAsking(true);
+    });
     const context = useMemo(() => ({ Input: SheetInput, setUnsaved, requestClose }), [requestClose]);
 
     return (
@@ -50,7 +55,7 @@ export default function SheetFrame({ children }) {
                     handleComponent={Handle}
                     onClose={closeSheet}
                 >
-                    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                    <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
                         <View style={[styles.content, { paddingBottom: bottom + SPACE.edge }]}>
                             {asking && (
                                 <Notice
