@@ -20,6 +20,7 @@ export function createOverlays() {
         closeSheet: () => state.sheet && change({ sheet: null }),
         /** Options are `failed` and `onUndo`. */
         toast: (message, options) => change({ toast: { message, ...options } }),
+        dismissToast: () => state.toast && change({ toast: null }),
     };
 }
 

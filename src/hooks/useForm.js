@@ -32,6 +32,7 @@ export function useForm({ initial, validate = () => ({}), onSubmit }) {
         values,
         set,
         tried,
+        valid,
         errors: tried ? problems : {},
         dirty: Object.keys(changes).length > 0,
         submit: submission.run,

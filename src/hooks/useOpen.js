@@ -19,6 +19,7 @@ export function useOpen() {
             go('Lesson', { planId: id, courseId, fresh: 'yes', ...when });
         return {
             course: (courseId, tab = 'Students') => go('Course', { courseId, screen: tab }),
+            daysOff: () => navigate('DaysOff'),
             roll: (courseId, date) => go('Roll', { courseId, date }),
             student: ({ id, courseId }, { from, to } = {}) =>
                 go('Student', { courseId, studentId: id, from, to }),

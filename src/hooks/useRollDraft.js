@@ -20,10 +20,10 @@ export function useRollDraft(courseId, date) {
     const draft = useDraft(draftKey);
     const added = useRollEdits(draftKey, (edits) => edits.added);
     const note = useRollEdits(draftKey, (edits) => edits.note ?? roll?.session.note ?? '');
-    const students = useMemo(
-        () => studentsOnRoll(everyone, roll, date, added),
-        [everyone, roll, date, added],
-    );
+    const [students, unlisted] = useMemo(() => {
+        const listed = new Set(studentsOnRoll(everyone, roll, date, added));
+        return [[...listed], everyone.filter((student) => !listed.has(student))];
+    }, [everyone, roll, date, added]);
 
     const change = useStableCallback((update) =>
         draft.change((current = NO_EDITS) => {
@@ -35,8 +35,8 @@ export function useRollDraft(courseId, date) {
     return {
         ...draft,
         draftKey,
-        everyone,
         students,
+        unlisted,
         rolls,
         roll,
         note,

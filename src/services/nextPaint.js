@@ -4,9 +4,9 @@ const LONGEST_WAIT_MS = 300;
 /** Resolves once what has been rendered so far is on the screen. */
 export const nextPaint = () =>
     new Promise((resolve) => {
-        let timer = setTimeout(resolve, LONGEST_WAIT_MS);
+        const timer = setTimeout(resolve, LONGEST_WAIT_MS);
         requestAnimationFrame(() => {
             clearTimeout(timer);
-            timer = setTimeout(resolve);
+            setTimeout(resolve);
         });
     });

@@ -89,7 +89,7 @@ test('check 9: offline, unopened screens work, and a task reaches a second devic
     await t.sees('1 change waiting');
     await t.tap('Sign out');
     await t.sees(/1 change not backed up/);
-    await t.tap('Cancel');
+    await t.tap('Close');
     await context.setOffline(false);
     await t.sees('All changes backed up');
     await secondDevice.signIn(login);
@@ -162,6 +162,29 @@ test('going back asks before dropping typed work', async ({ t, page }) => {
     await t.tap('Back');
     await t.tap('Discard');
     await t.sees('No open tasks');
+});
+
+test('the browser’s Back closes a sheet and stays on the screen under it', async ({ t, page }) => {
+    await t.startWith(smallSchool());
+    for (const name of ['Take attendance', 'Roll menu']) await t.tap(name);
+    await t.sees('This roll');
+    const devtools = await page.context().newCDPSession(page);
+    // page.goBack() would wait for a navigation that never comes.
+    const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+    await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    await t.doesNotSee('This roll');
+    await t.tap('Save attendance');
+    await t.sees('3 of 3');
+});
+
+test('a first sync that is blocked says so, and recovers', async ({ t, page }) => {
+    const firestore = `**/v1/projects/*/databases/**`;
+    await page.route(firestore, (route) => route.fulfill({ status: 503 }));
+    const starting = t.startWith(smallSchool());
+    await t.sees('Couldn’t fetch your records');
+    await page.unroute(firestore);
+    await starting;
+    await t.sees('Maths 5A');
 });
 
 test('a teacher exports her data, then deletes her account and the device’s copy', async ({ t, page }) => {

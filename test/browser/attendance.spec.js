@@ -36,6 +36,36 @@ test('a sign-in sheet: mark all absent, Undo, Here, and a late arrival with a no
     await t.sees('2 of 3');
 });
 
+test('a lecture signs in by name and Enter, carries on after a save, and adds a late joiner', async ({
+    t,
+    page,
+}) => {
+    await t.startWith(
+        smallSchool({}, ({ add }) => {
+            for (let index = 0; index < 47; index += 1)
+                add('students', { firstName: 'Sam', lastName: `Number${index}`, notes: '', active: true });
+        }),
+    );
+    for (const name of ['Take attendance', 'Roll menu', /^Mark all absent/, 'Search']) await t.tap(name);
+    await t.field('Search students').pressSequentially('rossi\noka');
+    await t.tap('Here: Ben Okafor');
+    await expect(t.field('Search students')).toBeFocused();
+    await t.sees('2 present · 48 absent');
+    await t.tap('Save attendance');
+
+    for (const name of [/Maths 5A.*50 students/, 'Add student']) await t.tap(name);
+    await t.fill({ 'First name': 'Zeno', 'Last name': 'Late' });
+    await t.tap('Save student');
+    await t.fill({ 'Search students': 'zeno' });
+    await t.sees('Zeno Late');
+    await t.doesNotSee('Ana Rossi');
+    await page.goto('/');
+    await t.tap('Edit attendance');
+    await t.sees('Zeno Late is not on this roll');
+    for (const name of ['Add to this roll', 'Here: Chloé Martin', 'Save attendance']) await t.tap(name);
+    await t.sees('4 of 51');
+});
+
 test('unsaved taps survive a killed app, and a deleted roll comes back with Undo', async ({ t, page }) => {
     await t.startWith(smallSchool());
     await t.tap('Take attendance');

@@ -123,3 +123,32 @@ test('tasks sort by due time, and are completed and deleted', async ({ t }) => {
     for (const name of [/^Task later/, 'Delete task']) await t.tap(name);
     await t.sees('Nothing to do');
 });
+
+test('a morning’s note is kept until the entry can be finished, and the next child starts from it', async ({
+    t,
+    page,
+}) => {
+    await t.startWith(smallSchool({ level: 'preschool' }));
+    await t.tap(/^3 children not logged yet/);
+    await t.fill({ Notes: 'Bumped knee at ten' });
+    for (const name of ['Finish later', 'Pick a child']) await t.tap(name);
+    await t.sees('Started, not saved yet');
+    await page.reload();
+    await t.tap('Log Ana');
+    for (const choice of ['Some', 'Calm', 'No']) await t.choose(choice);
+    await expect(t.field('Notes')).toHaveValue('Bumped knee at ten');
+    for (const name of ['Save and next child', 'Meal, mood and sleep like Ana']) await t.tap(name);
+    await expect(t.field('Notes')).toHaveValue('');
+    await t.tap('Save');
+    await expect(t.text('Calm · Ate some · No sleep')).toHaveCount(2);
+});
+
+test('a new scale’s pass mark follows its maximum until she chooses one', async ({ t }) => {
+    await t.startWith(smallSchool());
+    await t.openCourse('Maths 5A', 'Grades');
+    await t.tap('Set up evaluation');
+    await t.fill({ Maximum: '100' });
+    await expect(t.field('Pass mark')).toHaveValue('50');
+    await t.fill({ 'Pass mark': '40', Maximum: '90' });
+    await expect(t.field('Pass mark')).toHaveValue('40');
+});

@@ -101,6 +101,8 @@ test('the week pushes back with one Undo, and a cancelled class offers the same'
     await t.tab('Today');
     for (const name of ['More for Maths 5A', 'Cancel this class', 'Push back']) await t.tap(name);
     await t.sees('Pushed back 2 lessons');
+    await t.tab('Planner');
+    await t.sees('No class · Maths 5A');
     await t.openCourse('Maths 5A', 'Lessons');
     await expect(t.role('button', /^Quarters.*18 Jan/)).toBeVisible();
 });
@@ -154,8 +156,9 @@ test('a plan knows who missed it, and the pages handed over hold nothing private
     await t.sees('Ben missed “Halves”.');
 
     await t.tab('Planner');
-    await t.tap('Print or hand over');
-    const pack = await t.print(/^Print a substitute pack/);
-    expect(pack.text).toMatch(/10:00–10:45.*Explain Thirds.*Chloé Martin/s);
+    for (const name of ['Print or hand over', 'Substitute pack']) await t.tap(name);
+    await t.fill({ 'Note for the substitute': 'Keys are in the office' });
+    const pack = await t.print(/^Print the pack/);
+    expect(pack.text).toMatch(/10:00–10:45.*Keys are in the office.*Explain Thirds.*Chloé Martin/s);
     expect(pack.text + sheet.text).not.toContain('PRIVATE');
 });

@@ -48,6 +48,7 @@ export const TOUR = {
     logEntry: [...dailyLog, tap(/^Amara/)],
     week: inPlanner(),
     handOver: inPlanner(tap('Print or hand over')),
+    substitutePack: inPlanner(tap('Print or hand over'), tap('Substitute pack')),
     library,
     newLesson: inPlanner(tap('New lesson')),
     lesson,

@@ -41,12 +41,13 @@ export default function MarkSheet({
                         <TextField number label="Minutes late" {...field('minutesLate')} />
                     )}
                     <TextField label="Note" {...field('note')} />
-                    <Button
-                        variant="link"
-                        label={`${student.firstName}’s history`}
-                        disabled={dirty}
-                        onPress={openProfile}
-                    />
+                    {!dirty && (
+                        <Button
+                            variant="link"
+                            label={`${student.firstName}’s history`}
+                            onPress={openProfile}
+                        />
+                    )}
                 </>
             )}
         </FormSheet>

@@ -69,7 +69,7 @@ const rateCell = ({ counts }) => (
 );
 
 /** Students by day, with those below the goal first. */
-export default function Register({ rolls, rows, onOpenStudent }) {
+export default function Register({ rolls, rows, matches, onOpenStudent }) {
     const editMark = useMarkEditor();
     const ordered = useMemo(() => [...new Set([...belowGoalFirst(rows), ...rows])], [rows]);
     const namesakes = useMemo(() => withSharedShortNames(rows.map(({ student }) => student)), [rows]);
@@ -78,14 +78,19 @@ export default function Register({ rolls, rows, onOpenStudent }) {
             label="Register"
             startAtEnd
             headingHeight={60}
-            rows={ordered}
+            rows={ordered.filter(({ student }) => matches(student))}
             rowKey={({ student }) => student.id}
             columns={rolls}
             columnKey={({ date }) => date}
             lead={{
                 width: 76,
-                render: ({ student }) => (
-                    <NameCell student={student} spelledOut={namesakes.has(student)} onOpen={onOpenStudent} />
+                render: ({ student }, width) => (
+                    <NameCell
+                        student={student}
+                        width={width}
+                        hasNamesake={namesakes.has(student)}
+                        onOpen={onOpenStudent}
+                    />
                 ),
             }}
             cell={{

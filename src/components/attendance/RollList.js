@@ -1,8 +1,9 @@
 import { memo, useMemo } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
+import { useRollEdits } from '../../hooks/useRollDraft';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { tick } from '../../services/haptics';
-import { cycleMark, savedMark, setMark } from '../../utils/attendance/rollEdits';
+import { cycleMark, isSigningIn, savedMark, setMark } from '../../utils/attendance/rollEdits';
 import { absenceRun } from '../../utils/attendance/studentHistory';
 import CardList from '../common/CardList';
 import MarkSheet from './MarkSheet';
@@ -11,6 +12,7 @@ import RollRow from './RollRow';
 /** Each row reads its own mark from the draft, so a tap draws one row again and not the list. */
 export default memo(function RollList({ draftKey, date, students, roll, rolls, change, header, onSignedIn }) {
     const { openSheet } = useOverlays();
+    const signingIn = useRollEdits(draftKey, (edits) => isSigningIn(roll, edits));
     const earlier = useMemo(() => rolls.filter((other) => other.date < date), [rolls, date]);
 
     const onTap = useStableCallback((student, status) => {
@@ -42,6 +44,7 @@ export default memo(function RollList({ draftKey, date, students, roll, rolls, c
                     student={student}
                     saved={savedMark(roll, student.id)}
                     draftKey={draftKey}
+                    signingIn={signingIn}
                     classesAway={absenceRun(earlier, student.id)}
                     onTap={onTap}
                     onMenu={onMenu}

@@ -11,9 +11,9 @@ import Row from '../common/Row';
 import RowLink from '../common/RowLink';
 import StatusPill from './StatusPill';
 
-export default memo(function RollRow({ student, saved, draftKey, classesAway, onTap, onMenu }) {
+export default memo(function RollRow({ student, saved, draftKey, signingIn, classesAway, onTap, onMenu }) {
     const mark = useRollEdits(draftKey, (edits) => edits.marks[student.id]) ?? saved;
-    const signingIn = useRollEdits(draftKey, (edits) => Boolean(edits.signingIn));
+
     const name = fullName(student);
     // Either way there is a line, so that a tap never moves the rows under her thumb.
     const run = isAway(mark.status)

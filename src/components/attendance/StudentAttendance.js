@@ -20,7 +20,7 @@ import RangeButton from './RangeButton';
 
 export default function StudentAttendance({
     history: { counts, weekdays, pattern, run },
-    flags,
+    flag,
     range,
     onChooseRange,
 }) {
@@ -28,7 +28,6 @@ export default function StudentAttendance({
         missedLabel(counts),
         isBelowGoal(counts) && recoveryLabel(counts),
         run > 0 && `Away for the last ${run === 1 ? 'class' : `${run} classes`}`,
-        ...flags.map(({ reason }) => reason),
     ];
     return (
         <>
@@ -39,9 +38,7 @@ export default function StudentAttendance({
                         <Text variant="figure" style={{ flexGrow: 1 }}>
                             {rateLabel(counts)}
                         </Text>
-                        {flags.map(({ label, tone }) => (
-                            <Pill key={label} label={label} tone={tone} />
-                        ))}
+                        {flag && <Pill {...flag} />}
                     </Stack>
                     {sentences.filter(Boolean).map((sentence) => (
                         <Text key={sentence} variant="small" tone="soft">

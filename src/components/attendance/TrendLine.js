@@ -3,7 +3,7 @@ import { useColors } from '../../context/ThemeContext';
 import { GOAL_PERCENT } from '../../utils/attendance/rate';
 import { Box } from '../common/primitives';
 
-const [WIDTH, HEIGHT, PAD] = [96, 48, 3];
+const [WIDTH, HEIGHT, PAD] = [84, 48, 3];
 
 /** The rate over time, above a dashed line at the goal. */
 export default function TrendLine({ rates }) {

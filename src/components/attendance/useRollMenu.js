@@ -2,7 +2,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useEdit } from '../../hooks/useEdit';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { deleteRoll } from '../../store/changes/attendance';
-import { markAll, NO_EDITS } from '../../utils/attendance/rollEdits';
+import { addToRoll, markAll, NO_EDITS } from '../../utils/attendance/rollEdits';
 import { fullName } from '../../utils/common/names';
 import { problemsOf } from '../../utils/records/fields';
 import TextField from '../fields/TextField';
@@ -10,7 +10,7 @@ import FormSheet from '../sheets/FormSheet';
 import MenuSheet from '../sheets/MenuSheet';
 import { useNameOrderItems } from '../students/useNameOrderItems';
 
-export function useRollMenu({ roll, note, everyone, students, unsaved, change, settle }, onDeleted) {
+export function useRollMenu({ roll, note, students, unlisted, unsaved, change, settle }, onDeleted) {
     const { openSheet } = useOverlays();
     const { undoable } = useEdit();
     const orderItems = useNameOrderItems();
@@ -43,7 +43,7 @@ export function useRollMenu({ roll, note, everyone, students, unsaved, change, s
 
     const addItem = (student) => ({
         label: fullName(student),
-        onPress: () => change((current) => ({ ...current, added: [...current.added, student.id] })),
+        onPress: () => change((current) => addToRoll(current, [student])),
     });
 
     async function remove() {
@@ -52,8 +52,6 @@ export function useRollMenu({ roll, note, everyone, students, unsaved, change, s
     }
 
     return useStableCallback(() => {
-        const listed = new Set(students);
-        const others = everyone.filter((student) => !listed.has(student));
         const items = [
             { icon: 'check', label: 'Mark all present', onPress: markEveryone('present') },
             {
@@ -64,10 +62,11 @@ export function useRollMenu({ roll, note, everyone, students, unsaved, change, s
             },
             orderItems.find(({ selected }) => !selected),
             { icon: 'file', label: note ? 'Edit the note' : 'Add a note', onPress: editNote },
-            others.length > 0 && {
+            unlisted.length > 0 && {
                 icon: 'addPerson',
                 label: 'Add a student to this roll',
-                onPress: () => openSheet(<MenuSheet title="Add to this roll" items={others.map(addItem)} />),
+                onPress: () =>
+                    openSheet(<MenuSheet title="Add to this roll" items={unlisted.map(addItem)} />),
             },
             unsaved && {
                 icon: 'undo',

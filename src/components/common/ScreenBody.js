@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/ThemeContext';
 import { SPACE } from '../../theme/theme';
-import Notice from './Notice';
+import ErrorNotice from './ErrorNotice';
 import PageWidth from './PageWidth';
 import { Box } from './primitives';
 import Stack from './Stack';
@@ -25,7 +25,7 @@ export default function ScreenBody({ list, wide, footer, error, children }) {
             {footer ? (
                 <Box style={[styles.footer, { paddingBottom: bottom }]}>
                     <PageWidth gap="sm">
-                        <Notice message={error} />
+                        {error ? <ErrorNotice message={error} /> : null}
                         <Stack row wrap gap="sm">
                             {footer}
                         </Stack>

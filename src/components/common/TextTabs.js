@@ -1,16 +1,18 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import { useLayout } from '../../hooks/useLayout';
 import { SPACE, TOUCH } from '../../theme/theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
 const FIT_ON_A_PHONE = 5;
+const WIDEST_PHONE = 480;
 
 /** `options` maps each value to its label. */
 export default function TextTabs({ options, value, onChange }) {
     const styles = useStyles();
-    const crowded = Object.keys(options).length > FIT_ON_A_PHONE;
+    const crowded = useLayout().width < WIDEST_PHONE && Object.keys(options).length > FIT_ON_A_PHONE;
     const [plain, strong] = crowded ? ['small', 'smallStrong'] : ['tab', 'tabStrong'];
     const scroller = useRef(null);
     const offsets = useRef({});

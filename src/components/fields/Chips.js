@@ -6,7 +6,7 @@ import Touchable from '../common/Touchable';
 import Field from './Field';
 
 /** `options` is [value, label] pairs. With `many`, the value is a list. */
-export default function Chips({ options, value, onChange, many, leading, ...field }) {
+export default function Chips({ options, value, onChange, many, ...field }) {
     const styles = useStyles();
     const toggled = (option) =>
         value.includes(option) ? value.filter((other) => other !== option) : [...value, option];
@@ -23,7 +23,6 @@ export default function Chips({ options, value, onChange, many, leading, ...fiel
                             onPress={() => onChange(many ? toggled(option) : option)}
                             style={[styles.chip, chosen && styles.chosen]}
                         >
-                            {leading?.(option)}
                             <Text tone={chosen ? 'onPrimary' : 'text'}>{label}</Text>
                         </Touchable>
                     );
@@ -35,10 +34,8 @@ export default function Chips({ options, value, onChange, many, leading, ...fiel
 
 const useStyles = themedStyles((colors) => ({
     chip: {
-        flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 6,
         minHeight: TOUCH,
         minWidth: TOUCH,
         maxWidth: '100%',

@@ -13,5 +13,4 @@ export const useBoxStyles = themedStyles((colors) => ({
     },
     invalid: { borderColor: colors.absent },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    fill: { flex: 1 },
 }));

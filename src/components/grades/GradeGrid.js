@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useLayout } from '../../hooks/useLayout';
 import { useOpen } from '../../hooks/useOpen';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { saveRecord } from '../../store/edit';
@@ -13,18 +14,20 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import Grid from '../grid/Grid';
 import NameCell from '../grid/NameCell';
-import ScoreCell from './ScoreCell';
+import ScoreCell, { cellKey } from './ScoreCell';
 
-export default function GradeGrid({ page, scale, students, onEditAssessment, onRejection }) {
+export default function GradeGrid({ page, scale, students, matches, onEditAssessment, onRejection }) {
     const dispatch = useDispatch();
     const open = useOpen();
+    const { cramped } = useLayout();
     const [inputs] = useState(() => new Map());
     const [edited, setEdited] = useState();
     const namesakes = useMemo(() => withSharedShortNames(students), [students]);
+    const shown = students.filter(matches);
 
     // `letGo` has the cell drop what was typed. A failed write keeps it, for another try.
     const commit = useStableCallback(async (student, assessment, typed, letGo) => {
-        const cell = `${assessment.id} ${student.id}`;
+        const cell = cellKey(assessment, student);
         const score = parseNumber(typed);
         const problem = scoreProblem(score, scale);
         onRejection(cell, problem && `“${typed}” wasn’t saved for ${fullName(student)}. ${problem}.`);
@@ -45,9 +48,9 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
     });
 
     const moveDown = useStableCallback((student, assessment) => {
-        const below = inputs.get(`${assessment.id} ${students[students.indexOf(student) + 1]?.id}`);
+        const below = inputs.get(cellKey(assessment, shown[shown.indexOf(student) + 1]));
         if (below) below.focus();
-        else inputs.get(`${assessment.id} ${student.id}`).blur();
+        else inputs.get(cellKey(assessment, student)).blur();
     });
 
     const heading = (assessment) => (
@@ -83,20 +86,25 @@ export default function GradeGrid({ page, scale, students, onEditAssessment, onR
         <Grid
             label="Gradebook"
             startAtEnd
-            editedRow={students.indexOf(edited)}
+            editedRow={shown.indexOf(edited)}
             headingHeight={60}
-            rows={students}
+            rows={shown}
             rowKey={({ id }) => id}
             columns={page.assessments}
             columnKey={({ id }) => id}
             lead={{
                 width: 80,
-                render: (student) => (
-                    <NameCell student={student} spelledOut={namesakes.has(student)} onOpen={open.student} />
+                render: (student, width) => (
+                    <NameCell
+                        student={student}
+                        width={width}
+                        hasNamesake={namesakes.has(student)}
+                        onOpen={open.student}
+                    />
                 ),
             }}
             cell={{
-                width: 68,
+                width: cramped ? 84 : 68,
                 heading,
                 render: (student, assessment) => (
                     <ScoreCell

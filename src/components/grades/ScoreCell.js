@@ -8,6 +8,8 @@ import { parseNumber } from '../../utils/common/values';
 import { scoreProblem } from '../../utils/grades/evaluation';
 import Input from '../fields/Input';
 
+export const cellKey = (assessment, student) => `${assessment.id} ${student?.id}`;
+
 export default memo(function ScoreCell({
     student,
     assessment,
@@ -21,7 +23,7 @@ export default memo(function ScoreCell({
     const styles = useStyles();
     const [typed, setTyped] = useState(null);
     const input = useRef(null);
-    const key = `${assessment.id} ${student.id}`;
+    const key = cellKey(assessment, student);
 
     const commit = useStableCallback(() => {
         if (typed !== null)
@@ -64,7 +66,7 @@ export default memo(function ScoreCell({
             enterKeyHint="next"
             submitBehavior="submit"
             blurOnSubmit={false}
-            selectTextOnFocus
+            selectTextOnFocus={score !== undefined}
             placeholder="·"
             value={typed ?? String(score ?? '')}
             onChange={setTyped}

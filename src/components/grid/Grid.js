@@ -11,7 +11,7 @@ const between = (from, to) => Array.from({ length: Math.max(0, to - from) }, (_,
 
 /**
  * Rows by columns, with the heading row, the names and the totals held in place. Only cells near the view
- * are drawn. Each of `lead`, `cell` and `total` is { width, heading, render }; a cell's two take the column.
+ * are drawn. `lead` is { width, render }, and `cell` and `total` have a `heading` too. A cell's two take the column.
  */
 export default function Grid({
     label,
@@ -43,9 +43,11 @@ export default function Grid({
     const overflow = Math.max(0, columns.length - columnsInView);
     const [corner, setCorner] = useState({ row: 0, column: startAtEnd ? overflow : 0 });
 
+    const rowsInView = Math.ceil(size.height / rowHeight);
+    const firstRow = Math.max(0, Math.min(corner.row, rows.length - rowsInView));
     const shownRows = between(
-        Math.max(0, corner.row - spare),
-        Math.min(rows.length, corner.row + Math.ceil(size.height / rowHeight) + spare),
+        Math.max(0, firstRow - spare),
+        Math.min(rows.length, firstRow + rowsInView + spare),
     );
     const firstColumn = Math.min(corner.column, overflow);
     const shownColumns = between(
@@ -99,7 +101,7 @@ export default function Grid({
                 onScroll={onScroll}
             >
                 <Pinned edge="top" style={[styles.line, styles.headings, { height: headingHeight * grow }]}>
-                    {line(lead.heading, cell.heading, total.heading)}
+                    {line(null, cell.heading, total.heading)}
                 </Pinned>
                 {shownRows.map((index) => (
                     <Box
@@ -111,7 +113,7 @@ export default function Grid({
                         ]}
                     >
                         {line(
-                            lead.render(rows[index]),
+                            lead.render(rows[index], leadWidth),
                             (column) => cell.render(rows[index], column),
                             total.render(rows[index]),
                         )}

@@ -10,7 +10,16 @@ import LessonRow from './LessonRow';
 export default function WeekClass({ entry, onMenu }) {
     const open = useOpen();
     const { course, slot, plan, dayOff } = entry;
-    if (dayOff) return <Row plain tone="soft" icon="calendarOff" title={dayOff.label || 'Day off'} />;
+    if (dayOff)
+        return (
+            <Row
+                plain
+                tone="soft"
+                icon="calendarOff"
+                title={dotted(dayOff.label || 'Day off', course && courseTitle(course))}
+                onPress={open.daysOff}
+            />
+        );
 
     const detail = dotted(
         startOf(entry) && timeLabel(startOf(entry)),

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
-import { useRecords, useSchedules } from '../../hooks/useRecords';
+import { useActiveCourses, useRecords, useSchedules } from '../../hooks/useRecords';
 import { firstWeekday } from '../../services/device';
 import { weekdayLabel } from '../../utils/common/dateLabels';
 import { dayOfMonth, shiftDate, weekdayOf, weekStartOf } from '../../utils/common/dates';
 import { dotted } from '../../utils/common/text';
 import { classKey } from '../../utils/lessons/classes';
-import { buildWeek } from '../../utils/lessons/week';
+import { buildWeek, dateToPlan } from '../../utils/lessons/week';
 import Button from '../common/Button';
 import CardList from '../common/CardList';
 import Columns from '../common/Columns';
@@ -32,9 +32,10 @@ export default function WeekView({ date, onDate }) {
     const openMenu = useLessonMenu();
     const { desk } = useLayout();
     const today = useToday();
+    const courses = useActiveCourses();
     const schedules = useSchedules();
     const daysOff = useRecords('daysOff');
-    const from = weekStartOf(date ?? today, firstWeekday());
+    const from = weekStartOf(date ?? dateToPlan(courses, daysOff, today), firstWeekday());
     const week = useMemo(() => buildWeek(schedules, daysOff, from), [schedules, daysOff, from]);
     const isThisWeek = week.days.some((day) => day.date === today);
     const [wantsPast, setWantsPast] = useState(false);
@@ -45,7 +46,7 @@ export default function WeekView({ date, onDate }) {
             day.date === today && 'Today',
             `${weekdayLabel(weekdayOf(day.date))} ${dayOfMonth(day.date)}`,
         ),
-        data: day.dayOff ? [{ date: day.date, dayOff: day.dayOff }, ...day.classes] : day.classes,
+        data: [...day.timeOff, ...day.classes],
     }));
     const past = sections.filter((section) => section.date < today);
     const foldsPast =
@@ -93,15 +94,7 @@ export default function WeekView({ date, onDate }) {
                 <IconButton
                     icon="printer"
                     label="Print or hand over"
-                    onPress={() =>
-                        openSheet(
-                            <HandOverSheet
-                                week={week}
-                                schedules={schedules}
-                                firstDate={isThisWeek ? today : (week.shown[0]?.date ?? from)}
-                            />,
-                        )
-                    }
+                    onPress={() => openSheet(<HandOverSheet week={week} schedules={schedules} />)}
                 />
             </PageWidth>
             {desk ? (

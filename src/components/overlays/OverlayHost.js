@@ -31,8 +31,9 @@ const Toasts = memo(function Toasts() {
     const toast = useSyncExternalStore(overlays.subscribe, () => overlays.getState().toast);
     useEffect(() => {
         // The change that a toast reports is drawn first.
-        if (toast) nextPaint().then(() => show(toast));
-    }, [toast]);
+        if (toast) nextPaint().then(() => overlays.getState().toast === toast && show(toast));
+        else sonner.dismiss();
+    }, [overlays, toast]);
     // A toast may name a child, so none outlives its account.
     useEffect(() => () => void sonner.dismiss(), []);
     return (

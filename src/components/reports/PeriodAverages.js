@@ -1,5 +1,5 @@
 import { rateLabel } from '../../utils/attendance/rate';
-import { dotted } from '../../utils/common/text';
+
 import { courseTitle } from '../../utils/courses/courses';
 import { averageLabel } from '../../utils/grades/averages';
 import Row from '../common/Row';
@@ -20,7 +20,7 @@ export default function PeriodAverages({ reports, onCourse }) {
                         key={report.course.id}
                         course={report.course}
                         title={courseTitle(report.course)}
-                        subtitle={dotted(...averagesOf(report)) || 'No averages yet'}
+                        subtitle={averagesOf(report).join('\n') || 'No averages yet'}
                         trailing={<Text tone="soft">{rateLabel(report.counts)}</Text>}
                         onPress={() => onCourse(report.course.id)}
                     />

@@ -1,53 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/useNow';
 import { useOpen } from '../../hooks/useOpen';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords, useRolls } from '../../hooks/useRecords';
 import { useGradebook } from '../../hooks/useReports';
 import { hasLeft } from '../../utils/attendance/enrolment';
 import { isBelowGoal } from '../../utils/attendance/rate';
+import { tallyStudents } from '../../utils/attendance/rolls';
 import { fullDateLabel, longDateLabel } from '../../utils/common/dateLabels';
 import { dateOf } from '../../utils/common/dates';
+import { newestFirst } from '../../utils/common/lists';
 import { dotted } from '../../utils/common/text';
 import { keepsDailyLog } from '../../utils/courses/courses';
 import { changeNoticed, logSummary, timelineOf } from '../../utils/dailyLog/dailyLog';
 import { averageLabel, choosePage } from '../../utils/grades/averages';
-import { gradeRisk } from '../../utils/reports/courseReport';
+import { gradeRisk, riskReasons } from '../../utils/reports/courseReport';
 import Card from '../common/Card';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
 
-/** The profile's averages, observations, daily log and notes, with the `alert` and `flags` above them. */
+const AT_RISK = { label: 'At risk', tone: 'absent' };
+
+/** The profile's averages, observations, daily log and notes, with the `alerts` above them and a `flag` for the rate of `counts`. */
 export function useProfileSections(course, student, counts) {
     const { navigate } = useNavigation();
     const open = useOpen();
     const today = useToday();
     const { scale, pages } = useGradebook(course.id);
     const isTheirs = ({ studentId }) => studentId === student.id;
-    const observations = useRecords('observations', course.id)
-        .filter(isTheirs)
-        .sort((a, b) => b.createdAt - a.createdAt);
+    const observations = newestFirst(useRecords('observations', course.id).filter(isTheirs));
     const logs = useRecords('dailyLogs', course.id).filter((log) => keepsDailyLog(course) && isTheirs(log));
 
-    const reason = gradeRisk(choosePage(pages, undefined, today)?.averageOf(student.id), scale);
-    const flags = hasLeft(student, today)
-        ? [{ label: `Left ${fullDateLabel(student.leftOn)}`, tone: 'soft' }]
-        : [(reason || isBelowGoal(counts)) && { label: 'At risk', tone: 'absent', reason }];
+    // Risk goes by the whole year, as in the reports. It sits beside the rate only if the rate on show explains it.
+    const [year] = tallyStudents(useRolls(course.id), [student]);
+    const rateExplains = isBelowGoal(year.counts) && isBelowGoal(counts);
+    const average = choosePage(pages, undefined, today)?.averageOf(student.id);
+    const risk = rateExplains
+        ? gradeRisk(average, scale)
+        : riskReasons({ ...year, average, scale }).join('. ');
+    const left = hasLeft(student, today) && { label: `Left ${fullDateLabel(student.leftOn)}` };
+    const alerts = [
+        risk && !left && { title: risk, ...AT_RISK },
+        changeNoticed(logs) && {
+            title: 'Sad, upset or not eating on the last three logged days',
+            label: 'Change noticed',
+            tone: 'late',
+        },
+    ].filter(Boolean);
 
-    const averageRow = ({ period, problem, averageOf }) => {
-        const average = averageOf(student.id);
-        return (
-            <Row
-                title={period.name}
-                subtitle={problem && `Weights: ${problem}`}
-                trailing={
-                    <Pill
-                        label={averageLabel(average)}
-                        tone={gradeRisk(average, scale) ? 'absent' : 'soft'}
-                    />
-                }
-            />
-        );
-    };
+    const averageRow = ({ period, problem, averageOf }) => (
+        <Row
+            title={period.name}
+            subtitle={problem && `Weights: ${problem}`}
+            trailing={
+                <Pill
+                    label={averageLabel(averageOf(student.id))}
+                    tone={gradeRisk(averageOf(student.id), scale) ? 'absent' : 'soft'}
+                />
+            }
+        />
+    );
     const observationRow = ({ id, text, createdAt, aiAssisted }) => (
         <Row
             plain
@@ -75,14 +86,12 @@ export function useProfileSections(course, student, counts) {
         data: items.map((item, index) => ({ id: `${title} ${index}`, render: () => renderRow(item) })),
     });
     return {
-        flags: flags.filter(Boolean),
-        alert: changeNoticed(logs) && (
+        flag: left || (rateExplains && AT_RISK),
+        alerts: alerts.length > 0 && (
             <Card rows>
-                <Row
-                    plain
-                    title="Sad, upset or not eating on the last three logged days"
-                    trailing={<Pill tone="late" label="Change noticed" />}
-                />
+                {alerts.map(({ title, ...pill }) => (
+                    <Row key={pill.label} plain title={title} trailing={<Pill {...pill} />} />
+                ))}
             </Card>
         ),
         sections: [

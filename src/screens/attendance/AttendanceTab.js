@@ -17,6 +17,7 @@ import Stack from '../../components/common/Stack';
 import Text from '../../components/common/Text';
 import { useFolded } from '../../components/common/useFolded';
 import StudentRow from '../../components/students/StudentRow';
+import { useNameSearch } from '../../components/students/useNameSearch';
 import { useOpenCourse } from '../../context/CourseContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { useHeaderPress } from '../../hooks/useHeaderPress';
@@ -52,6 +53,7 @@ export default function AttendanceTab() {
     const [month, setMonth] = useState(monthOf((course.archived && allRolls.at(-1)?.date) || today));
     const rolls = useMemo(() => rollsWithin(allRolls, range), [allRolls, range]);
     const rows = useMemo(() => registerRows(rolls, students, today), [rolls, students, today]);
+    const { box, matches } = useNameSearch(students);
     const openStudent = useStableCallback((student) => open.student(student, range));
 
     useHeaderPress(() =>
@@ -114,7 +116,7 @@ export default function AttendanceTab() {
     const header = (
         <>
             <Card>
-                <Stack row wrap>
+                <Stack row wrap gap="xs">
                     <Text variant="figure" style={{ flexGrow: 1 }}>
                         {rateLabel(pooledCounts(rolls))}
                     </Text>
@@ -152,7 +154,10 @@ export default function AttendanceTab() {
                 <PageWidth fill>
                     {switcher}
                     {rangeButton}
-                    {nothing || <Register rolls={rolls} rows={rows} onOpenStudent={openStudent} />}
+                    {!nothing && box}
+                    {nothing || (
+                        <Register rolls={rolls} rows={rows} matches={matches} onOpenStudent={openStudent} />
+                    )}
                 </PageWidth>
             ) : (
                 <CardList

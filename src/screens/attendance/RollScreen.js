@@ -1,21 +1,23 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import DateStepper from '../../components/attendance/DateStepper';
 import RollCounts from '../../components/attendance/RollCounts';
 import RollList from '../../components/attendance/RollList';
+import RollSearch from '../../components/attendance/RollSearch';
 import { useRollMenu } from '../../components/attendance/useRollMenu';
+import { useRollNotices } from '../../components/attendance/useRollNotices';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
-import SearchField from '../../components/fields/SearchField';
+
 import NoStudents from '../../components/students/NoStudents';
 import { useOverlays } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useRecords';
+
 import { useRollDraft } from '../../hooks/useRollDraft';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { confirmSaved } from '../../services/haptics';
@@ -23,9 +25,8 @@ import { nextPaint } from '../../services/nextPaint';
 import { saveRoll } from '../../store/changes/attendance';
 import { NO_EDITS } from '../../utils/attendance/rollEdits';
 import { searchByName } from '../../utils/common/names';
-import { dotted } from '../../utils/common/text';
+
 import { courseTitle } from '../../utils/courses/courses';
-import { dayOffOn } from '../../utils/timetable/meetings';
 
 function DayRoll({ course, date, navigation }) {
     const dispatch = useDispatch();
@@ -33,7 +34,7 @@ function DayRoll({ course, date, navigation }) {
     const { cramped } = useLayout();
     const today = useToday();
     const sheet = useRollDraft(course.id, date);
-    const { roll, note, draftKey, everyone, students } = sheet;
+    const { roll, draftKey, students, unlisted } = sheet;
     const [justSaved, setJustSaved] = useState(false);
     const openMenu = useRollMenu(sheet, navigation.goBack);
     const [query, setQuery] = useState(null);
@@ -64,8 +65,13 @@ function DayRoll({ course, date, navigation }) {
         [date, today, navigation],
     );
     const searching = query !== null;
-    const readyForNextName = useStableCallback(() => searching && setQuery(''));
-    const dayOff = dayOffOn(useRecords('daysOff'), date, course.id);
+    const searchBox = useRef(null);
+    const readyForNextName = useStableCallback(() => {
+        if (!searching) return;
+        setQuery('');
+        searchBox.current.focus();
+    });
+    const notices = useRollNotices(sheet, { course, date, today, query });
     const actions = useMemo(
         () => (
             <>
@@ -84,7 +90,7 @@ function DayRoll({ course, date, navigation }) {
         subtitle: (sheet.unsaved && 'Not saved yet') || (roll ? 'Roll saved' : 'Attendance'),
     };
 
-    if (everyone.length === 0)
+    if (students.length + unlisted.length === 0)
         return (
             <Screen {...frame}>
                 <NoStudents course={course} />
@@ -107,19 +113,16 @@ function DayRoll({ course, date, navigation }) {
             <RollCounts roll={roll} students={students} draftKey={draftKey} />
         </>
     );
-    const header = (cramped || note || dayOff || shown.length === 0) && (
+    const header = (cramped || notices.length > 0 || shown.length === 0) && (
         <>
             {cramped && summary}
-            <Notice
-                tone="late"
-                icon="calendarOff"
-                message={dayOff && dotted('Marked as a day off', dayOff.label)}
-            />
-            <Notice tone="soft" icon="file" message={note} />
+            {notices.map((notice) => (
+                <Notice key={notice.icon} {...notice} />
+            ))}
             {shown.length === 0 && (
                 <EmptyState
                     icon="search"
-                    title={query ? 'Nobody by that name' : 'Nobody was enrolled on this day'}
+                    title={query ? 'Nobody on this roll has that name' : 'Nobody was enrolled on this day'}
                 />
             )}
         </>
@@ -151,7 +154,14 @@ function DayRoll({ course, date, navigation }) {
             actions={actions}
             top={
                 searching ? (
-                    <SearchField autoFocus label="Search students" value={query} onChange={setQuery} />
+                    <RollSearch
+                        ref={searchBox}
+                        sheet={sheet}
+                        found={shown}
+                        value={query}
+                        onChange={setQuery}
+                        onSignedIn={readyForNextName}
+                    />
                 ) : (
                     !cramped && summary
                 )

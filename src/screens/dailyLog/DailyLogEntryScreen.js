@@ -14,10 +14,12 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useEdit } from '../../hooks/useEdit';
 import { useForm } from '../../hooks/useForm';
 import { useRecords, useStudents } from '../../hooks/useRecords';
+import { useStartedLogs } from '../../hooks/useStartedLogs';
 import { useUnlogged } from '../../hooks/useUnlogged';
 import { deleteRecord, saveRecord } from '../../store/edit';
 import { longDateLabel } from '../../utils/common/dateLabels';
 import { fullName } from '../../utils/common/names';
+import { pick } from '../../utils/common/values';
 import { keepsDailyLog } from '../../utils/courses/courses';
 import { problemsOf } from '../../utils/records/fields';
 
@@ -41,15 +43,17 @@ function Entry({ course, student, date, navigation }) {
     const dispatch = useDispatch();
     const { toast } = useOverlays();
     const { edit } = useEdit();
-    const log = useRecords('dailyLogs', course.id, { from: date, to: date }).find(
-        ({ studentId }) => studentId === student.id,
-    );
+    const logs = useRecords('dailyLogs', course.id, { from: date, to: date });
+    const logOf = ({ id }) => logs.find(({ studentId }) => studentId === id);
+    const log = logOf(student);
+    const [started, keep] = useStartedLogs(course.id, date);
     const students = useStudents(course.id);
+    const previous = !log && students.slice(0, students.indexOf(student)).findLast(logOf);
     const others = useUnlogged(course.id, date).filter((other) => other !== student);
     const next = others.find((other) => students.indexOf(other) > students.indexOf(student)) ?? others[0];
 
     const form = useForm({
-        initial: log ?? BLANK,
+        initial: { ...BLANK, ...log, ...started[student.id] },
         validate: (values) => problemsOf('dailyLogs', asLogged(values)),
         async onSubmit(values, changes, stopHere) {
             await dispatch(
@@ -60,6 +64,7 @@ function Entry({ course, student, date, navigation }) {
                     date,
                 }),
             );
+            keep(student.id, undefined);
             toast(`Saved for ${student.firstName}`);
             if (next && !stopHere) navigation.setParams({ studentId: next.id });
             else leave();
@@ -68,6 +73,11 @@ function Entry({ course, student, date, navigation }) {
     const leave = useLeaveGuard(form.dirty);
     const { field } = form;
     const remove = async () => (await edit(deleteRecord('dailyLogs', log), 'Entry deleted')) && leave();
+    const leaveWith = (values) => keep(student.id, values).then(() => leave());
+    const secondary =
+        !log && form.dirty && !form.valid
+            ? { label: 'Finish later', onPress: () => leaveWith(form.values) }
+            : next && { label: 'Save', onPress: () => form.submit(true) };
 
     return (
         <FormScreen
@@ -75,8 +85,16 @@ function Entry({ course, student, date, navigation }) {
             subtitle={longDateLabel(date)}
             form={form}
             submitLabel={next ? 'Save and next child' : 'Save'}
-            beside={next && <Button variant="tint" beside label="Save" onPress={() => form.submit(true)} />}
+            beside={secondary && <Button variant="tint" beside {...secondary} />}
         >
+            {previous && (
+                <Button
+                    variant="tint"
+                    icon="copy"
+                    label={`Meal, mood and sleep like ${previous.firstName}`}
+                    onPress={() => form.set(pick(logOf(previous), ['ate', 'mood', 'slept', 'sleepMinutes']))}
+                />
+            )}
             <Chips label="Ate" options={Object.entries(MEALS)} {...field('ate')} />
             <Chips label="Mood" options={Object.entries(MOODS)} {...field('mood')} />
             <Chips label="Slept" options={YES_OR_NO} {...field('slept')} />
@@ -87,6 +105,14 @@ function Entry({ course, student, date, navigation }) {
             </Card>
             <TextField multiline label="Notes" {...field('notes')} />
             {log && <Button variant="danger" icon="trash" label="Delete entry" onPress={remove} />}
+            {!log && started[student.id] && (
+                <Button
+                    variant="danger"
+                    icon="trash"
+                    label="Discard entry"
+                    onPress={() => leaveWith(undefined)}
+                />
+            )}
         </FormScreen>
     );
 }

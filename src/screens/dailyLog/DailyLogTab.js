@@ -12,6 +12,7 @@ import { useOpenCourse } from '../../context/CourseContext';
 import { useToday } from '../../hooks/useNow';
 import { useOpen } from '../../hooks/useOpen';
 import { useRecords, useStudents } from '../../hooks/useRecords';
+import { useStartedLogs } from '../../hooks/useStartedLogs';
 import { useUnlogged } from '../../hooks/useUnlogged';
 import { isEnrolledOn } from '../../utils/attendance/enrolment';
 import { relativeDateLabel } from '../../utils/common/dateLabels';
@@ -28,6 +29,7 @@ export default function DailyLogTab() {
     const students = useStudents(course.id);
     const logs = useRecords('dailyLogs', course.id);
     const waiting = useUnlogged(course.id, date);
+    const [started] = useStartedLogs(course.id, date);
     if (students.length === 0)
         return (
             <ScreenBody>
@@ -43,7 +45,11 @@ export default function DailyLogTab() {
             <Row
                 leading={<Avatar student={student} />}
                 title={fullName(student)}
-                subtitle={(log && logSummary(log)) || (waiting.includes(student) ? 'Not logged yet' : 'Away')}
+                subtitle={
+                    (started[student.id] && 'Started, not saved yet') ||
+                    (log && logSummary(log)) ||
+                    (waiting.includes(student) ? 'Not logged yet' : 'Away')
+                }
                 trailing={changeNoticed(history) && <Pill tone="late" label="Change noticed" />}
                 action={
                     <IconButton

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
+import ErrorNotice from '../../components/common/ErrorNotice';
 import Notice from '../../components/common/Notice';
 import PageWidth from '../../components/common/PageWidth';
 import ScreenBody from '../../components/common/ScreenBody';
@@ -8,6 +9,7 @@ import AssessmentSheet from '../../components/grades/AssessmentSheet';
 import GradeGrid from '../../components/grades/GradeGrid';
 import PeriodSwitch from '../../components/grades/PeriodSwitch';
 import NoStudents from '../../components/students/NoStudents';
+import { useNameSearch } from '../../components/students/useNameSearch';
 import { useOpenCourse } from '../../context/CourseContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { useHeaderPress } from '../../hooks/useHeaderPress';
@@ -40,6 +42,8 @@ export default function GradesTab({ navigation }) {
             ),
         [everyone, page, today],
     );
+
+    const { box, matches } = useNameSearch(students);
 
     const openSetup = () => navigation.navigate('Evaluation', { courseId: course.id });
     const editAssessment = (assessment) =>
@@ -84,17 +88,19 @@ export default function GradesTab({ navigation }) {
                     message="Add a test or a piece of homework, then type its scores."
                 />
             )}
+            {hasGrid && box}
             {hasGrid && (
                 <GradeGrid
                     key={page.period.id}
                     page={page}
                     scale={scale}
                     students={students}
+                    matches={matches}
                     onEditAssessment={editAssessment}
                     onRejection={noteRejection}
                 />
             )}
-            <Notice
+            <ErrorNotice
                 message={[...new Set(Object.values(rejections))].filter(Boolean).slice(-2).join('\n')}
                 actions={[{ label: 'Dismiss', onPress: () => setRejections({}) }]}
             />

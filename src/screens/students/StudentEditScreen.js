@@ -107,16 +107,15 @@ export default function StudentEditScreen({ course, student, navigation }) {
                 <DateField optional label="Last day" hint="If they are leaving" {...form.field('leftOn')} />
             </Columns>
             <TextField multiline label="Notes" hint="Only you see these." {...form.field('notes')} />
-            {student ? (
+            {student && (
                 <Button variant="danger" icon="trash" label="Delete student" onPress={confirmDelete} />
-            ) : (
-                <Button
-                    variant="tint"
-                    icon="camera"
-                    label="Import from photo"
-                    onPress={() => navigation.replace('ClassList', { courseId: course.id, source: 'photo' })}
-                />
             )}
+            <Button
+                variant={student ? 'link' : 'tint'}
+                icon="camera"
+                label="Import from photo"
+                onPress={() => navigation.replace('ClassList', { courseId: course.id, source: 'photo' })}
+            />
         </FormScreen>
     );
 }

@@ -36,7 +36,7 @@ export default function StudentScreen({ course, student, params, navigation: { n
         [rolls, range, student],
     );
     const catchUp = useCatchUpSection(course, student);
-    const { alert, flags, sections: profile } = useProfileSections(course, student, history.counts);
+    const { alerts, flag, sections: profile } = useProfileSections(course, student, history.counts);
     const ids = { courseId: course.id, studentId: student.id };
 
     const absences = {
@@ -83,10 +83,10 @@ export default function StudentScreen({ course, student, params, navigation: { n
             <CardList
                 header={
                     <>
-                        {alert}
+                        {alerts}
                         <StudentAttendance
                             history={history}
-                            flags={flags}
+                            flag={flag}
                             range={range}
                             onChooseRange={chooseRange}
                         />

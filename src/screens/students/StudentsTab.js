@@ -1,11 +1,14 @@
 import { useMemo, useState } from 'react';
 import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
+import EmptyState from '../../components/common/EmptyState';
+import PageWidth from '../../components/common/PageWidth';
 import ScreenBody from '../../components/common/ScreenBody';
 import MenuSheet from '../../components/sheets/MenuSheet';
 import NoStudents from '../../components/students/NoStudents';
 import StudentRow from '../../components/students/StudentRow';
 import { useNameOrderItems } from '../../components/students/useNameOrderItems';
+import { useNameSearch } from '../../components/students/useNameSearch';
 import { useOpenCourse } from '../../context/CourseContext';
 import { useOverlays } from '../../context/OverlayContext';
 import { useHeaderPress } from '../../hooks/useHeaderPress';
@@ -45,14 +48,17 @@ export default function StudentsTab({ navigation: { navigate } }) {
         ),
     );
 
+    const { box, matches } = useNameSearch(students);
+    const tallies = useMemo(() => tallyStudents(rolls, students), [rolls, students]);
     const sections = useMemo(() => {
-        const tallies = tallyStudents(rolls, students);
-        const sorted = byMissed ? mostMissedFirst(tallies) : tallies;
+        const sorted = (byMissed ? mostMissedFirst(tallies) : tallies).filter(({ student }) =>
+            matches(student),
+        );
         return [
             { data: sorted.filter(({ student }) => !hasLeft(student, today)) },
             { title: 'Left the course', data: sorted.filter(({ student }) => hasLeft(student, today)) },
         ];
-    }, [rolls, students, byMissed, today]);
+    }, [tallies, matches, byMissed, today]);
 
     if (students.length === 0)
         return (
@@ -77,7 +83,9 @@ export default function StudentsTab({ navigation: { navigate } }) {
     );
     return (
         <ScreenBody list footer={footer}>
+            {box && <PageWidth>{box}</PageWidth>}
             <CardList
+                header={!students.some(matches) && <EmptyState icon="search" title="Nobody by that name" />}
                 sections={sections}
                 keyOf={({ student }) => student.id}
                 renderItem={(tally) => <StudentRow {...tally} onPress={() => open.student(tally.student)} />}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Suspense } from 'react';
 import BelowTheFold from '../../components/common/BelowTheFold';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
@@ -11,8 +12,8 @@ import ClassRow from '../../components/today/ClassRow';
 import LeadClass from '../../components/today/LeadClass';
 import NoClasses from '../../components/today/NoClasses';
 import TodayBanner from '../../components/today/TodayBanner';
+import TodayLog from '../../components/today/TodayLog';
 import TodayTasks from '../../components/today/TodayTasks';
-import UnloggedChildren from '../../components/today/UnloggedChildren';
 import { useOverlays } from '../../context/OverlayContext';
 import { useDraftList } from '../../hooks/useLocal';
 import { useMoment } from '../../hooks/useNow';
@@ -86,11 +87,17 @@ export default function TodayScreen() {
                 </Section>
             )}
             <BelowTheFold>
-                {recent
-                    .filter(({ course }) => keepsDailyLog(course) && isOnDay(course, daysOff, today))
-                    .map(({ course }) => (
-                        <UnloggedChildren key={course.id} course={course} today={today} />
-                    ))}
+                <Suspense>
+                    {recent
+                        .filter(
+                            ({ course, rolls }) =>
+                                keepsDailyLog(course) &&
+                                (isOnDay(course, daysOff, today) || rollOn(rolls, today)),
+                        )
+                        .map(({ course, students }) => (
+                            <TodayLog key={course.id} course={course} students={students} today={today} />
+                        ))}
+                </Suspense>
                 <UnsavedLessons />
                 <TodayTasks moment={moment} />
                 {recent.length > 0 && (

@@ -2,7 +2,7 @@
 // that arrives from another device while she taps is therefore kept.
 import { dotted } from '../common/text';
 import { isEnrolledOn } from './enrolment';
-import { emptyCounts } from './rate';
+import { emptyCounts, totalOf } from './rate';
 
 export const NO_EDITS = { marks: {}, added: [] };
 
@@ -52,6 +52,15 @@ export const markAll = (roll, edits, students, status) =>
         students.map(({ id }) => id).filter((id) => markOf(roll, edits, id).status !== 'excused'),
         { status },
     );
+
+export const addToRoll = (edits, students) => ({
+    ...edits,
+    added: [...edits.added, ...students.map(({ id }) => id)],
+});
+
+/** After "Mark all absent", and on coming back to a roll that was saved with many still to sign in. */
+export const isSigningIn = (roll, edits) =>
+    edits.signingIn ?? (Boolean(roll) && roll.counts.absent > totalOf(roll.counts) / 3);
 
 export function liveCounts(roll, edits, students) {
     const counts = emptyCounts();

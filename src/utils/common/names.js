@@ -15,6 +15,12 @@ export const shortName = ({ firstName, lastName }) => `${firstName} ${surnameLet
 export const withSharedShortNames = (students) =>
     new Set([...groupBy(students, shortName).values()].filter((group) => group.length > 1).flat());
 
+/** The first name, or the full one if a classmate shares it. */
+export const nameAmong = (students, student) =>
+    students.some(({ id, firstName }) => firstName === student.firstName && id !== student.id)
+        ? fullName(student)
+        : student.firstName;
+
 export const initialsOf = ({ firstName, lastName }) =>
     firstLetter(firstName).toUpperCase() + surnameLetter(lastName);
 

@@ -40,7 +40,7 @@ export function logSummary({ mood, ate, slept, sleepMinutes, bathroomCount, acci
         MOODS[mood],
         `Ate ${MEALS[ate].toLowerCase()}`,
         slept ? sleep : 'No sleep',
-        `Bathroom ${bathroomCount}`,
+        bathroomCount > 0 && `Bathroom\u00a0${bathroomCount}`,
         accident && 'Accident',
     );
 }

@@ -33,6 +33,8 @@ const STYLE = `
     th, td { border: 0.5pt solid #888; padding: 3pt 5pt; text-align: left; vertical-align: top; min-width: 64pt; }
     tr { break-inside: avoid; }
     .fit { width: 1%; min-width: 0; white-space: nowrap; }
+    .week table { table-layout: fixed; }
+    .week th:nth-child(3) { width: 44%; }
     .register { font-size: 8pt; line-height: 1.25; }
     .register th, .register td { padding: 2pt 1pt; text-align: center; min-width: 9pt; }
     .register tr > :first-child { text-align: left; padding-left: 4pt; min-width: 70pt; }

@@ -52,11 +52,13 @@ export const planText = (plan, course) =>
         ),
     ].join('\n\n');
 
-/** `days` is [{ date, classes }]. */
-export function weekPage(days) {
+/** Takes the result of `buildWeek`. */
+export function weekPage({ days, letter }) {
+    const linesOf = ({ objectives, homework }) =>
+        homework ? [...objectives, `${EXTRAS.homework}: ${homework}`] : objectives;
     const lessonCell = ({ plan }) =>
         plan
-            ? html`<b>${typed(plan.topic)}</b>${plan.objectives.map((line) => html`<br />${typed(line)}`)}`
+            ? html`<b>${typed(plan.topic)}</b>${linesOf(plan).map((line) => html`<br />${typed(line)}`)}`
             : 'No lesson yet';
     const dayRows = (classes) =>
         classes.map((entry) => [
@@ -67,18 +69,20 @@ export function weekPage(days) {
         ]);
     return printable(
         'Week plan',
-        dateRangeLabel(days[0].date, days.at(-1).date, fullDateLabel),
+        dotted(dateRangeLabel(days[0].date, days.at(-1).date, fullDateLabel), letter),
         days
             .filter(({ classes }) => classes.length > 0)
             .map(
                 ({ date, classes }) =>
                     html`<h2>${longDateLabel(date)}</h2>
-                        ${table(['Time', 'Class', 'Lesson', 'Resources'], dayRows(classes), [0])}`,
+                        <div class="week">
+                            ${table(['Time', 'Class', 'Lesson', 'Resources'], dayRows(classes))}
+                        </div>`,
             ),
     );
 }
 
-export function substitutePack({ date, classes, studentsOf }) {
+export function substitutePack({ date, note, classes, studentsOf }) {
     const timetable = classes.map((entry) => [
         classTime(entry),
         className(entry),
@@ -102,6 +106,7 @@ export function substitutePack({ date, classes, studentsOf }) {
     });
     return printable('Substitute pack', longDateLabel(date), [
         table(['Time', 'Class', 'Lesson'], timetable, [0]),
+        paragraph('Note', note),
         plans,
         blankRolls,
     ]);

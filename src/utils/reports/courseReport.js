@@ -11,7 +11,7 @@ export const gradeRisk = (average, scale) =>
         : undefined;
 
 /** Why a student is at risk, as sentences. Empty when they are not. */
-const riskReasons = ({ counts, average, scale }) =>
+export const riskReasons = ({ counts, average, scale }) =>
     [
         gradeRisk(average, scale),
         isBelowGoal(counts) &&

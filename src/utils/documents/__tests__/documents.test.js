@@ -44,7 +44,7 @@ test.each(
             today: date,
         }),
         plan: planPage(plan, course),
-        week: weekPage([{ date, classes }]),
+        week: weekPage({ days: [{ date, classes }] }),
         pack: substitutePack({ date, classes, studentsOf: () => [student] }),
         catchUp: catchUpSheet({
             course,
