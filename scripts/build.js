@@ -1,5 +1,7 @@
 // Exports the production entry for web, Android and iOS into dist/. Other arguments go to `expo export`.
 import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { addCompileHints } from './compileHints';
 import { exportApp, runScript } from './expo';
 
 const SETTINGS = [
@@ -17,4 +19,9 @@ runScript(async () => {
         throw new Error(`Set ${missing.join(', ')} in the environment or in .env. See .env.example.`);
     // Metro's cache would keep the settings of an earlier build.
     await exportApp(['--platform', 'all', '--clear', ...BYTECODE, ...process.argv.slice(2)]);
+    const { values } = parseArgs({
+        strict: false,
+        options: { 'output-dir': { type: 'string', default: 'dist' } },
+    });
+    addCompileHints(values['output-dir']);
 });

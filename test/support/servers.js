@@ -4,12 +4,16 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import { startEmulators } from '../../dev/emulators';
 import { TEST_PORTS } from '../../dev/ports';
+import { addCompileHints } from '../../scripts/compileHints';
 import { exportApp, ROOT } from '../../scripts/expo';
 
 export const WEB_BUILD = join(ROOT, 'dev', 'dist');
 
 /** The dev entry, optimised as a release is. */
-export const buildWebApp = () => exportApp(['--platform', 'web', '--output-dir', WEB_BUILD, 'dev']);
+export async function buildWebApp() {
+    await exportApp(['--platform', 'web', '--output-dir', WEB_BUILD, 'dev']);
+    addCompileHints(WEB_BUILD);
+}
 
 /** Runs `job` with empty emulators and the web build being served. */
 export async function withServers(job) {

@@ -1,71 +1,57 @@
-import { useMemo, useState } from 'react';
-import { FlatList } from 'react-native';
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, READABLE_WIDTH, SPACE } from '../../theme/theme';
+import LongList from './LongList';
 import { Box } from './primitives';
 import SectionTitle from './SectionTitle';
 import Stack from './Stack';
 
 const idOf = (item) => item.id;
 
-function entriesOf(sections, keyOf, reuseRows) {
-    let rows = 0;
-    return sections
-        .filter(({ data }) => data.length > 0)
-        .flatMap(({ title, action, data }, position) => [
-            ...(title ? [{ key: `title ${position}`, title, action }] : []),
-            ...data.map((item, index) => ({
-                key: String(reuseRows ? (rows += 1) : keyOf(item)),
+/** For rows that hold no state of their own: a new list then fills the old rows' views. */
+export const byPlace = (item, place) => place;
+
+function entriesOf(sections, keyOf) {
+    const entries = [];
+    let [titles, rows] = [0, 0];
+    for (const { title, action, data } of sections) {
+        if (title && data.length > 0) entries.push({ key: `title ${(titles += 1)}`, title, action });
+        data.forEach((item, index) =>
+            entries.push({
+                key: String(keyOf(item, (rows += 1))),
                 item,
                 first: index === 0,
                 last: index === data.length - 1,
-            })),
-        ]);
+            }),
+        );
+    }
+    return entries;
 }
 
-/**
- * A screen's scrolling body: `sections` of { title, action, data } drawn as cards, only near the view.
- * A list that is `refilling` on each key shows one screenful, and with `reuseRows` it keeps their views.
- */
-export default function CardList({
-    sections,
-    renderItem,
-    keyOf = idOf,
-    header,
-    footer,
-    rowsInView = 12,
-    refilling,
-    reuseRows,
-}) {
+/** A screen's scrolling body: `sections` of { title, action, data } drawn as cards. A searched one takes its `query`. */
+export default function CardList({ sections, renderItem, keyOf = idOf, header, rowsInView = 12, query }) {
     const styles = useStyles();
-    const [scrolled, setScrolled] = useState(false);
-    const entries = useMemo(() => entriesOf(sections, keyOf, reuseRows), [sections, keyOf, reuseRows]);
+    const entries = useMemo(() => entriesOf(sections, keyOf), [sections, keyOf]);
 
-    const renderEntry = ({ item: { title, action, item, first, last } }) =>
+    const renderEntry = ({ key, title, action, item, first, last }) =>
         title ? (
-            <SectionTitle title={title} action={action} />
+            <SectionTitle key={key} title={title} action={action} />
         ) : (
-            <Box style={[styles.slice, first && styles.first, last && styles.last]}>
+            <Box key={key} style={[styles.slice, first && styles.first, last && styles.last]}>
                 {!first && <Box style={styles.line} />}
                 {renderItem(item)}
             </Box>
         );
 
     return (
-        <FlatList
-            data={refilling ? entries.slice(0, rowsInView) : entries}
-            renderItem={renderEntry}
-            ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-            ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
-            contentContainerStyle={styles.content}
-            initialNumToRender={rowsInView}
-            // Little is drawn ahead until she scrolls, so that the first taps have the thread to themselves.
-            onScroll={() => setScrolled(true)}
-            maxToRenderPerBatch={scrolled ? 20 : 6}
-            windowSize={scrolled ? 21 : 5}
-            keyboardShouldPersistTaps="handled"
-            // Clipping takes the focus from a field on Android.
-            removeClippedSubviews={false}
+        <LongList
+            entries={entries}
+            renderEntry={renderEntry}
+            header={header ? <Stack style={styles.header}>{header}</Stack> : null}
+            rowsInView={rowsInView}
+            query={query}
+            contentStyle={styles.content}
         />
     );
 }
@@ -84,6 +70,8 @@ const useStyles = themedStyles((colors) => ({
         borderColor: colors.line,
         borderLeftWidth: 1,
         borderRightWidth: 1,
+        // Lets a browser repaint one row without the others.
+        ...Platform.select({ web: { contain: 'content' } }),
     },
     first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
     last: {

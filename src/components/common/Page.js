@@ -1,12 +1,13 @@
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
+import { AboveKeyboard } from './primitives';
 
-/** The paper under a whole screen. Drawn edge to edge, Android no longer makes room for the keyboard by itself. */
+/** The paper under a whole screen. */
 export default function Page({ children }) {
     return (
-        <KeyboardAvoidingView behavior="padding" role="main" style={useStyles().page}>
+        <AboveKeyboard role="main" style={useStyles().page}>
             {children}
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
     );
 }
 

@@ -1,10 +1,9 @@
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../context/ThemeContext';
 import { SPACE } from '../../theme/theme';
 import ErrorNotice from './ErrorNotice';
 import PageWidth from './PageWidth';
-import { Box } from './primitives';
+import { Box, Scroller } from './primitives';
 import Stack from './Stack';
 
 /** With `list`, the children scroll themselves. The `footer` holds the main action, and shows the `error`. */
@@ -16,11 +15,11 @@ export default function ScreenBody({ list, wide, footer, error, children }) {
             {list ? (
                 <Box style={styles.fill}>{children}</Box>
             ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                <Scroller tabIndex={0}>
                     <PageWidth wide={wide} style={{ paddingBottom: SPACE.xl + (footer ? 0 : bottom) }}>
                         {children}
                     </PageWidth>
-                </ScrollView>
+                </Scroller>
             )}
             {footer ? (
                 <Box style={[styles.footer, { paddingBottom: bottom }]}>

@@ -19,7 +19,13 @@ export const Words = ({ style, numberOfLines, allowFontScaling, ...rest }) =>
 export const Press = ({ style, onPress, ...rest }) =>
     element('button', { ...rest, onClick: onPress, style: [styles.box, styles.press, style] });
 
+export const Scroller = (props) => element('div', { ...props, style: [styles.box, styles.scroller] });
+
+// A browser makes room for its keyboard by itself.
+export const AboveKeyboard = Box;
+
 const styles = StyleSheet.create({
+    scroller: { flexGrow: 1, flexShrink: 1, overflowX: 'hidden', overflowY: 'auto' },
     box: {
         display: 'flex',
         flexDirection: 'column',

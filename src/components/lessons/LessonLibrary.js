@@ -1,13 +1,13 @@
 import { memo, useMemo } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
-import { useHasPainted } from '../../hooks/useHasPainted';
+
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
 import { groupByUnit, searchPlans } from '../../utils/lessons/library';
 import { whenLabel } from '../../utils/lessons/planForm';
 import Button from '../common/Button';
-import CardList from '../common/CardList';
+import CardList, { byPlace } from '../common/CardList';
 import EmptyState from '../common/EmptyState';
 import CopySheet from './CopySheet';
 import LessonRow from './LessonRow';
@@ -18,7 +18,7 @@ export default memo(function LessonLibrary({ schedules, query }) {
     const { openSheet } = useOverlays();
     const openMenu = useLessonMenu();
     const today = useToday();
-    const painted = useHasPainted(query);
+
     const units = useMemo(() => groupByUnit(schedules.flatMap(({ plans }) => plans)), [schedules]);
     const courseOf = (courseId) => schedules.find(({ course }) => course?.id === courseId).course;
 
@@ -50,8 +50,8 @@ export default memo(function LessonLibrary({ schedules, query }) {
             header={sections.every(({ data }) => data.length === 0) && nothing}
             sections={sections}
             rowsInView={11}
-            reuseRows
-            refilling={!painted}
+            keyOf={byPlace}
+            query={query}
             renderItem={(plan) => (
                 <LessonRow
                     plan={plan}

@@ -7,10 +7,10 @@ import { firstWeekday } from '../../services/device';
 import { weekdayLabel } from '../../utils/common/dateLabels';
 import { dayOfMonth, shiftDate, weekdayOf, weekStartOf } from '../../utils/common/dates';
 import { dotted } from '../../utils/common/text';
-import { classKey } from '../../utils/lessons/classes';
+
 import { buildWeek, dateToPlan } from '../../utils/lessons/week';
 import Button from '../common/Button';
-import CardList from '../common/CardList';
+import CardList, { byPlace } from '../common/CardList';
 import Columns from '../common/Columns';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
@@ -54,7 +54,7 @@ export default function WeekView({ date, onDate }) {
         !wantsPast &&
         past.length < sections.length &&
         past.flatMap(({ data }) => data).length > PAST_ROWS_SHOWN;
-    const renderClass = (entry) => <WeekClass key={classKey(entry)} entry={entry} onMenu={openMenu} />;
+    const renderClass = (entry, place) => <WeekClass key={place} entry={entry} onMenu={openMenu} />;
 
     const header = (
         <>
@@ -110,10 +110,10 @@ export default function WeekView({ date, onDate }) {
                 </ScreenBody>
             ) : (
                 <CardList
-                    key={from}
+                    query={from}
                     header={header}
                     sections={foldsPast ? sections.slice(past.length) : sections}
-                    keyOf={classKey}
+                    keyOf={byPlace}
                     renderItem={renderClass}
                     rowsInView={11}
                 />
