@@ -1,7 +1,7 @@
-import { registerRootComponent } from 'expo';
 import App from './App';
 import { FIREBASE_SETTINGS } from './src/config/firebase';
 import { createServices } from './src/services/createServices';
+import { showApp } from './src/services/showApp';
 import { withSession } from './src/sync/session';
 
 // Hand in a `mediaStore` here to keep images and exported decks; see docs/deploying.md.
@@ -14,4 +14,4 @@ const services = withSession(
     }),
 );
 
-registerRootComponent(() => <App services={services} />);
+showApp(() => <App services={services} />);

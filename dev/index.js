@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
 import App from '../App';
 import { createServices } from '../src/services/createServices';
 import { files } from '../src/services/files';
+import { showApp } from '../src/services/showApp';
 import { withSession } from '../src/sync/session';
 import { createLocalMediaStore } from './localMediaStore';
 import WithTestLogin from './WithTestLogin';
@@ -17,7 +17,7 @@ const services = withSession(
     }),
 );
 
-registerRootComponent(() => (
+showApp(() => (
     <WithTestLogin session={services.session}>
         <App services={services} />
     </WithTestLogin>

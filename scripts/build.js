@@ -1,8 +1,8 @@
 // Exports the production entry for web, Android and iOS into dist/. Other arguments go to `expo export`.
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { addCompileHints } from './compileHints';
 import { exportApp, runScript } from './expo';
+import { tuneWebExport } from './tuneWebExport';
 
 const SETTINGS = [
     'EXPO_PUBLIC_FIREBASE_API_KEY',
@@ -23,5 +23,5 @@ runScript(async () => {
         strict: false,
         options: { 'output-dir': { type: 'string', default: 'dist' } },
     });
-    addCompileHints(values['output-dir']);
+    tuneWebExport(values['output-dir']);
 });

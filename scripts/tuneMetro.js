@@ -1,7 +1,7 @@
-/** Modules run when they are first used rather than at launch, which shortens the cold start. */
+/** Modules run when they are first used rather than at launch. For the web, babel.config.js sees to that. */
 module.exports = (config) => {
-    config.transformer.getTransformOptions = async () => ({
-        transform: { experimentalImportSupport: true, inlineRequires: true },
+    config.transformer.getTransformOptions = async (entries, { platform }) => ({
+        transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
     });
     return config;
 };

@@ -4,15 +4,15 @@ import { join } from 'node:path';
 import sirv from 'sirv';
 import { startEmulators } from '../../dev/emulators';
 import { TEST_PORTS } from '../../dev/ports';
-import { addCompileHints } from '../../scripts/compileHints';
 import { exportApp, ROOT } from '../../scripts/expo';
+import { tuneWebExport } from '../../scripts/tuneWebExport';
 
 export const WEB_BUILD = join(ROOT, 'dev', 'dist');
 
 /** The dev entry, optimised as a release is. */
 export async function buildWebApp() {
     await exportApp(['--platform', 'web', '--output-dir', WEB_BUILD, 'dev']);
-    addCompileHints(WEB_BUILD);
+    tuneWebExport(WEB_BUILD);
 }
 
 /** Runs `job` with empty emulators and the web build being served. */
