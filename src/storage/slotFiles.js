@@ -3,7 +3,7 @@
 
 const FORMAT_VERSION = 1;
 
-const SLOT_NAME = /^(.+)\.([ab])\.json$/;
+const SLOT_ENDING = '.a.json'.length;
 const HEADER = /^\{"format":(\d+)(?:,"sequence":(\d+))?/;
 
 export class NewerFormatError extends Error {
@@ -11,6 +11,7 @@ export class NewerFormatError extends Error {
 }
 
 const slotName = (key, slot) => `${key}.${slot}.json`;
+const isSlot = (name) => name.endsWith('.a.json') || name.endsWith('.b.json');
 const otherSlot = (slot) => (slot === 'a' ? 'b' : 'a');
 
 function parseData(text) {
@@ -22,7 +23,7 @@ function parseData(text) {
 }
 
 export async function openSlotFiles(folder) {
-    const onDisk = new Set((await folder.list()).filter((name) => SLOT_NAME.test(name)));
+    const onDisk = new Set((await folder.list()).filter(isSlot));
     const heads = new Map();
 
     async function removeSlot(name) {
@@ -54,7 +55,7 @@ export async function openSlotFiles(folder) {
     }
 
     return {
-        keys: () => [...new Set([...onDisk].map((name) => SLOT_NAME.exec(name)[1]))],
+        keys: () => [...new Set([...onDisk].map((name) => name.slice(0, -SLOT_ENDING)))],
 
         /** [{ key, data, damaged }]. A file that exists must be read before it is written. */
         async read(keys) {

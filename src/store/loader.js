@@ -14,11 +14,11 @@ const withAncestors = (entity) => [
 
 /** Brings record files into the store, each once. Its calls return null when there is nothing to wait for. */
 export function createLoader({ keys, readFiles, dispatch }) {
-    const files = keys
-        .map((key) => ({ key, ...splitFileKey(key) }))
-        .filter(({ group }) => RECORD_GROUPS.has(group));
-    const byShelf = groupBy(files, ({ shelf }) => shelf);
-    const unloaded = new Set(files.map(({ key }) => key));
+    // Ten years make thousands of keys, so they are only taken apart a shelf at a time.
+    const byShelf = groupBy(keys, (key) => key.slice(0, key.lastIndexOf('.')));
+    const unloaded = new Set(
+        [...byShelf.values()].filter(([key]) => RECORD_GROUPS.has(splitFileKey(key).group)).flat(),
+    );
     const reading = new Map();
 
     async function read(fileKeys) {
@@ -44,12 +44,11 @@ export function createLoader({ keys, readFiles, dispatch }) {
     }
 
     const keysOf = (entity, courseId, { from, to }) =>
-        (byShelf.get(shelfKeyOf(entity, courseId)) ?? [])
-            .filter(
-                ({ key, part }) =>
-                    unloaded.has(key) && (!ENTITIES[entity].file.dated || partTouches(part, from, to)),
-            )
-            .map(({ key }) => key);
+        (byShelf.get(shelfKeyOf(entity, courseId)) ?? []).filter(
+            (key) =>
+                unloaded.has(key) &&
+                (!ENTITIES[entity].file.dated || partTouches(splitFileKey(key).part, from, to)),
+        );
 
     return {
         loadFiles,

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+
 import { shallowEqual } from 'react-redux';
 import { STATUSES } from '../../config/choices';
-import { useColors } from '../../context/ThemeContext';
+import { themedStyles } from '../../context/ThemeContext';
 import { useRollEdits } from '../../hooks/useRollDraft';
-import { textScale } from '../../services/device';
+
 import { RADIUS, SPACE } from '../../theme/theme';
 import { liveCounts } from '../../utils/attendance/rollEdits';
 import { Box } from '../common/primitives';
@@ -12,14 +12,9 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 const Count = memo(function Count({ status, count }) {
-    const colors = useColors();
+    const styles = useStyles();
     return (
-        <Box
-            accessible
-            role="img"
-            aria-label={`${count} ${status}`}
-            style={[styles.tile, { flexBasis: 56 * textScale(), backgroundColor: colors[`${status}Tint`] }]}
-        >
+        <Box accessible role="img" aria-label={`${count} ${status}`} style={[styles.tile, styles[status]]}>
             <Text variant="heading" tone={status} center>
                 {count}
             </Text>
@@ -41,6 +36,9 @@ export default function RollCounts({ roll, students, draftKey }) {
     );
 }
 
-const styles = StyleSheet.create({
-    tile: { flexGrow: 1, paddingVertical: SPACE.sm - 2, borderRadius: RADIUS.md },
-});
+const useStyles = themedStyles((colors, scale) => ({
+    tile: { flexGrow: 1, flexBasis: 56 * scale, paddingVertical: SPACE.sm - 2, borderRadius: RADIUS.md },
+    ...Object.fromEntries(
+        Object.keys(STATUSES).map((status) => [status, { backgroundColor: colors[`${status}Tint`] }]),
+    ),
+}));

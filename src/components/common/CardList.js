@@ -60,7 +60,7 @@ const useStyles = themedStyles((colors) => ({
     content: {
         width: '100%',
         maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
+        marginHorizontal: 'auto',
         paddingHorizontal: SPACE.edge,
         paddingBottom: SPACE.lg,
     },

@@ -8,6 +8,6 @@ export default function PageWidth({ wide, style, ...rest }) {
 }
 
 const styles = StyleSheet.create({
-    page: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.edge, paddingBottom: SPACE.md },
+    page: { width: '100%', marginHorizontal: 'auto', paddingHorizontal: SPACE.edge, paddingBottom: SPACE.md },
     readable: { maxWidth: READABLE_WIDTH },
 });

@@ -1,10 +1,11 @@
 import { memo, useMemo, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, SPACE, TOUCH } from '../../theme/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import { Box } from './primitives';
 
 export default memo(function ReorderableRow({
     index,
@@ -19,7 +20,7 @@ export default memo(function ReorderableRow({
     ...itemProps
 }) {
     const styles = useStyles();
-    const [distance] = useState(() => new Animated.Value(0));
+    const [distance, setDistance] = useState(0);
 
     // Memoised as elements, so that typing in the row doesn't set the gesture up again.
     const [handle, menu] = useMemo(() => {
@@ -27,11 +28,11 @@ export default memo(function ReorderableRow({
             .runOnJS(true)
             .minDistance(2)
             .onUpdate(({ translationY }) => {
-                distance.setValue(translationY);
+                setDistance(translationY);
                 onDrag(index, translationY, false);
             })
             .onEnd(({ translationY }, completed) => {
-                distance.setValue(0);
+                setDistance(0);
                 onDrag(index, completed ? translationY : 0, true);
             });
         return [
@@ -48,10 +49,10 @@ export default memo(function ReorderableRow({
                 onPress={() => onMenu(index)}
             />,
         ];
-    }, [distance, index, name, onDrag, onMenu, styles]);
+    }, [index, name, onDrag, onMenu, styles]);
 
     return (
-        <Animated.View
+        <View
             onLayout={({ nativeEvent }) => onMeasure(index, nativeEvent.layout.height)}
             style={[
                 styles.row,
@@ -60,11 +61,11 @@ export default memo(function ReorderableRow({
             ]}
         >
             {handle}
-            <View style={styles.item}>
+            <Box style={styles.item}>
                 <Item name={name} onChange={(item) => onEdit(index, item)} {...itemProps} />
-            </View>
+            </Box>
             {menu}
-        </Animated.View>
+        </View>
     );
 });
 

@@ -1,6 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { useColors } from '../../context/ThemeContext';
-import { textScale } from '../../services/device';
+import { themedStyles } from '../../context/ThemeContext';
 import { SPACE } from '../../theme/theme';
 import Icon from './Icon';
 import { Box } from './primitives';
@@ -24,29 +22,19 @@ export default function Row({
     onPress,
     ...rest
 }) {
-    const colors = useColors();
+    const styles = useStyles();
     const Main = onPress ? Touchable : Box;
     const barred = course !== undefined;
-    // With large text, what is beside the words drops under them rather than squeezing them.
-    const flexBasis = LEAST_TEXT_WIDTH * textScale();
+
     const main = (
         <Main
-            style={[
-                styles.line,
-                styles.main,
-                barred && styles.barred,
-                action && [styles.grow, { flexBasis: flexBasis + SPACE.xxl, paddingRight: 0 }],
-            ]}
+            style={[styles.line, styles.main, barred && styles.barred, action && styles.besideAction]}
             {...(onPress && { onPress })}
             {...rest}
         >
-            {barred && (
-                <Box
-                    style={[styles.bar, { backgroundColor: colors.courses[course?.color] ?? colors.line }]}
-                />
-            )}
+            {barred && <Box style={[styles.bar, styles[course?.color]]} />}
             {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
-            <Box style={[styles.grow, { flexBasis }]}>
+            <Box style={styles.words}>
                 <Text variant={plain ? 'body' : 'strong'} tone={tone}>
                     {title}
                 </Text>
@@ -69,7 +57,7 @@ export default function Row({
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors, scale) => ({
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
     toEnd: { justifyContent: 'flex-end' },
     main: {
@@ -80,7 +68,25 @@ const styles = StyleSheet.create({
         paddingRight: SPACE.lg,
         paddingVertical: 9,
     },
-    grow: { flexGrow: 1, flexShrink: 1 },
+    // With large text, what is beside the words drops under them rather than squeezing them.
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_TEXT_WIDTH * scale },
+    besideAction: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: LEAST_TEXT_WIDTH * scale + SPACE.xxl,
+        paddingRight: 0,
+    },
     barred: { position: 'relative', paddingLeft: SPACE.xxl },
-    bar: { position: 'absolute', left: SPACE.lg, top: 9, bottom: 9, width: 4, borderRadius: 2 },
-});
+    bar: {
+        position: 'absolute',
+        left: SPACE.lg,
+        top: 9,
+        bottom: 9,
+        width: 4,
+        borderRadius: 2,
+        backgroundColor: colors.line,
+    },
+    ...Object.fromEntries(
+        Object.entries(colors.courses).map(([name, backgroundColor]) => [name, { backgroundColor }]),
+    ),
+}));

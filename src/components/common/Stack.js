@@ -1,22 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../theme/theme';
-import { Box } from './primitives';
+import { box } from './primitives';
 
 /** Lays its children out with a gap from the spacing scale, in a column or a `row`. */
 export default function Stack({ gap = 'md', row, wrap, top, fill, style, ...rest }) {
-    return (
-        <Box
-            style={[
-                styles[gap],
-                row && styles.row,
-                wrap && styles.wrap,
-                top && styles.top,
-                fill && styles.fill,
-                style,
-            ]}
-            {...rest}
-        />
-    );
+    return box({
+        ...rest,
+        style: [
+            styles[gap],
+            row && styles.row,
+            wrap && styles.wrap,
+            top && styles.top,
+            fill && styles.fill,
+            style,
+        ],
+    });
 }
 
 const styles = StyleSheet.create({

@@ -1,25 +1,23 @@
 import { memo } from 'react';
 import { themedStyles } from '../../context/ThemeContext';
 import { TYPE } from '../../theme/theme';
-import { Words } from './primitives';
+import { words } from './primitives';
 
 const TONES = ['text', 'soft', 'primary', 'onPrimary', 'present', 'absent', 'late', 'excused'];
 
 /** `fill` takes the room left in a row. */
 export default memo(function Text({ variant = 'body', tone = 'text', center, fill, style, ...rest }) {
     const styles = useStyles();
-    return (
-        <Words
-            style={[
-                styles[variant],
-                styles[tone],
-                center ? styles.center : styles.left,
-                fill && styles.fill,
-                style,
-            ]}
-            {...rest}
-        />
-    );
+    return words({
+        ...rest,
+        style: [
+            styles[variant],
+            styles[tone],
+            center ? styles.center : styles.left,
+            fill && styles.fill,
+            style,
+        ],
+    });
 });
 
 const useStyles = themedStyles((colors) => ({

@@ -10,22 +10,23 @@ const clamp = (lines) => ({
     overflow: 'hidden',
 });
 
-export const Box = ({ style, accessible, ...rest }) =>
+export const box = ({ style, accessible, ...rest }) =>
     element('div', { ...rest, style: [styles.box, style] });
 
-export const Words = ({ style, numberOfLines, allowFontScaling, ...rest }) =>
+export const Box = box;
+
+export const words = ({ style, numberOfLines, allowFontScaling, ...rest }) =>
     element('div', { ...rest, style: [styles.words, numberOfLines && clamp(numberOfLines), style] });
 
-export const Press = ({ style, onPress, ...rest }) =>
+export const pressable = ({ style, onPress, ...rest }) =>
     element('button', { ...rest, onClick: onPress, style: [styles.box, styles.press, style] });
 
-export const Scroller = (props) => element('div', { ...props, style: [styles.box, styles.scroller] });
+export const Scroller = (props) => element('div', { ...props, style: styles.scroller });
 
 // A browser makes room for its keyboard by itself.
 export const AboveKeyboard = Box;
 
 const styles = StyleSheet.create({
-    scroller: { flexGrow: 1, flexShrink: 1, overflowX: 'hidden', overflowY: 'auto' },
     box: {
         display: 'flex',
         flexDirection: 'column',
@@ -37,6 +38,8 @@ const styles = StyleSheet.create({
         borderWidth: 0,
         borderStyle: 'solid',
     },
+    // Contained, so that a change inside it is laid out without the rest of the page.
+    scroller: { flex: 1, overflowX: 'hidden', overflowY: 'auto', contain: 'strict' },
     words: {
         boxSizing: 'border-box',
         margin: 0,

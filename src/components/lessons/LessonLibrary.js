@@ -1,10 +1,9 @@
 import { memo, useMemo } from 'react';
 import { useOverlays } from '../../context/OverlayContext';
-
 import { useToday } from '../../hooks/useNow';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
-import { groupByUnit, searchPlans } from '../../utils/lessons/library';
+import { groupByUnit, matching } from '../../utils/lessons/library';
 import { whenLabel } from '../../utils/lessons/planForm';
 import Button from '../common/Button';
 import CardList, { byPlace } from '../common/CardList';
@@ -13,17 +12,14 @@ import CopySheet from './CopySheet';
 import LessonRow from './LessonRow';
 import { useLessonMenu } from './useLessonMenu';
 
-/** The schedules' lessons that match `query`, by unit. */
-export default memo(function LessonLibrary({ schedules, query }) {
-    const { openSheet } = useOverlays();
-    const openMenu = useLessonMenu();
-    const today = useToday();
+const courseIn = (schedules, courseId) => schedules.find(({ course }) => course?.id === courseId).course;
 
-    const units = useMemo(() => groupByUnit(schedules.flatMap(({ plans }) => plans)), [schedules]);
-    const courseOf = (courseId) => schedules.find(({ course }) => course?.id === courseId).course;
-
-    const sections = units.map(({ courseId, unit, plans }) => ({
-        title: dotted(schedules.length > 1 && courseId && courseTitle(courseOf(courseId)), unit ?? 'No unit'),
+const unitSections = (schedules, openSheet) =>
+    groupByUnit(schedules.flatMap(({ plans }) => plans)).map(({ courseId, unit, plans }) => ({
+        title: dotted(
+            schedules.length > 1 && courseId && courseTitle(courseIn(schedules, courseId)),
+            unit ?? 'No unit',
+        ),
         action: unit && (
             <Button
                 variant="link"
@@ -32,8 +28,17 @@ export default memo(function LessonLibrary({ schedules, query }) {
                 onPress={() => openSheet(<CopySheet plans={plans} name={unit} />)}
             />
         ),
-        data: searchPlans(plans, query),
+        data: plans,
     }));
+
+/** The schedules' lessons that match `query`, by unit. */
+export default memo(function LessonLibrary({ schedules, query }) {
+    const { openSheet } = useOverlays();
+    const openMenu = useLessonMenu();
+    const today = useToday();
+    const units = useMemo(() => unitSections(schedules, openSheet), [schedules, openSheet]);
+    const matches = matching(query);
+    const sections = units.map(({ title, action, data }) => ({ title, action, data: data.filter(matches) }));
     const nothing =
         units.length === 0 ? (
             <EmptyState
@@ -55,7 +60,7 @@ export default memo(function LessonLibrary({ schedules, query }) {
             renderItem={(plan) => (
                 <LessonRow
                     plan={plan}
-                    course={courseOf(plan.courseId)}
+                    course={courseIn(schedules, plan.courseId)}
                     detail={whenLabel(plan, today)}
                     onMenu={openMenu}
                 />

@@ -4,7 +4,7 @@ import { useCourses, useSchedules } from '../../hooks/useRecords';
 import { indexById, newestFirst } from '../../utils/common/lists';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
-import { searchPlans } from '../../utils/lessons/library';
+import { matching } from '../../utils/lessons/library';
 import { whenLabel } from '../../utils/lessons/planForm';
 import Text from '../common/Text';
 import SearchField from '../fields/SearchField';
@@ -18,7 +18,7 @@ export default function LessonPicker({ title, none, onPick }) {
     const courses = indexById(useCourses());
     const plans = useSchedules().flatMap((schedule) => schedule.plans);
     const [query, setQuery] = useState('');
-    const found = newestFirst(searchPlans(plans, query));
+    const found = newestFirst(plans.filter(matching(query)));
     const items = found.slice(0, SHOWN).map((plan) => {
         const course = courses.get(plan.courseId) ?? null;
         return {

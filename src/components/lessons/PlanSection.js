@@ -1,5 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import { LIMITS } from '../../config/limits';
+import { usePlanPart } from '../../hooks/usePlanDraft';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { SECTIONS } from '../../utils/lessons/planForm';
 import AddRow from '../common/AddRow';
@@ -17,7 +18,8 @@ const KINDS = {
     resources: { noun: 'Resource', Item: LineItem, blank: '' },
 };
 
-export default memo(function PlanSection({ section, items, duration, update, onRevise }) {
+export default memo(function PlanSection({ section, selectPlan, duration, update, onRevise }) {
+    const items = usePlanPart(selectPlan, (plan) => plan[section]);
     const { noun, Item, blank } = KINDS[section];
     const [focusIndex, setFocusIndex] = useState();
     const change = useStableCallback((next, run) => update({ [section]: next }, { run }));

@@ -12,6 +12,7 @@ import { useOverlays } from '../../context/OverlayContext';
 import { useAssistant } from '../../hooks/useAssistant';
 import { useEdit } from '../../hooks/useEdit';
 import { CHECK_THE_FIELDS } from '../../hooks/useForm';
+import { usePlanPart } from '../../hooks/usePlanDraft';
 import { deleteLesson } from '../../store/changes/lessons';
 import { lessonPlanCall } from '../../utils/assistant/requests';
 import { contentOf } from '../../utils/lessons/copy';
@@ -19,7 +20,8 @@ import { planProblems } from '../../utils/lessons/planForm';
 import { activitiesFrom, TEMPLATES } from '../../utils/lessons/templates';
 
 /** A new lesson's topic and class, and the ways to start writing it. */
-export default function LessonBrief({ editing: { plan, update, unsaved }, where, onDone }) {
+export default function LessonBrief({ editing: { selectPlan, update, unsaved }, where, onDone }) {
+    const plan = usePlanPart(selectPlan);
     const { openSheet } = useOverlays();
     const { edit } = useEdit();
     const assistant = useAssistant(plan.courseId);

@@ -1,15 +1,16 @@
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import SuggestionNote from '../../components/assistant/SuggestionNote';
 import BelowTheFold from '../../components/common/BelowTheFold';
 import Button from '../../components/common/Button';
 import Disclosure from '../../components/common/Disclosure';
 import IconButton from '../../components/common/IconButton';
-import Notice from '../../components/common/Notice';
+
 import Screen from '../../components/common/Screen';
 import LessonRecord from '../../components/lessons/LessonRecord';
 import PlanDetails, { DETAIL_FIELDS } from '../../components/lessons/PlanDetails';
 import PlanExtras from '../../components/lessons/PlanExtras';
+import PlanHints from '../../components/lessons/PlanHints';
 import PlanSection from '../../components/lessons/PlanSection';
 import ReviseSheet from '../../components/lessons/ReviseSheet';
 import { useLessonMenu } from '../../components/lessons/useLessonMenu';
@@ -19,6 +20,7 @@ import { useAction } from '../../hooks/useAction';
 import { useEdit } from '../../hooks/useEdit';
 import { CHECK_THE_FIELDS } from '../../hooks/useForm';
 import { useOpen } from '../../hooks/useOpen';
+import { usePlanPart } from '../../hooks/usePlanDraft';
 import { useCourse } from '../../hooks/useRecords';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { deleteLesson, savePlan } from '../../store/changes/lessons';
@@ -26,12 +28,11 @@ import { shortDateLabel } from '../../utils/common/dateLabels';
 import { PlainError } from '../../utils/common/errors';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
-import { checkPlan } from '../../utils/lessons/planCheck';
-import { planProblems } from '../../utils/lessons/planForm';
 
-const Hints = memo(function Hints({ plan }) {
-    return <Notice tone="soft" icon="hint" message={checkPlan(plan).join('\n')} />;
-});
+import { planProblems } from '../../utils/lessons/planForm';
+import { problemsOf } from '../../utils/records/fields';
+
+const isValid = (plan) => Object.keys(planProblems(plan)).length === 0;
 
 export default function LessonEditor({ editing, where, onDone }) {
     const dispatch = useDispatch();
@@ -39,24 +40,25 @@ export default function LessonEditor({ editing, where, onDone }) {
     const { undoable } = useEdit();
     const open = useOpen();
     const openLessonMenu = useLessonMenu();
-    const { plan, saved, base, update, unsaved } = editing;
-    const course = useCourse(plan.courseId);
-    // The hints can wait for a pause in her typing.
-    const settledPlan = useDeferredValue(plan);
-    const problems = planProblems(plan);
-    const valid = Object.keys(problems).length === 0;
+    const { selectPlan, readPlan, saved, base, update, unsaved } = editing;
+    const details = usePlanPart(selectPlan, ({ objectives, activities, resources, ...rest }) => rest);
+    const course = useCourse(details.courseId);
+    const problems = problemsOf('lessonPlans', details);
 
     const saving = useAction(async () => {
-        if (!valid) throw new PlainError(CHECK_THE_FIELDS);
+        const plan = readPlan();
+        if (!isValid(plan)) throw new PlainError(CHECK_THE_FIELDS);
         if (await editing.settle(() => dispatch(savePlan({ id: where.id, saved, base, plan })))) onDone();
         toast('Lesson saved');
     });
 
+    const fixedSince = usePlanPart(selectPlan, (plan) => saving.error === CHECK_THE_FIELDS && isValid(plan));
+
     const revise = useStableCallback((section) =>
-        valid
+        isValid(readPlan())
             ? openSheet(
                   <ReviseSheet
-                      plan={plan}
+                      plan={readPlan()}
                       section={section}
                       onAccept={(fields) => update(fields, { suggested: true })}
                   />,
@@ -94,8 +96,8 @@ export default function LessonEditor({ editing, where, onDone }) {
     const sectionOf = (section) => (
         <PlanSection
             section={section}
-            items={plan[section]}
-            duration={plan.durationMin}
+            selectPlan={selectPlan}
+            duration={details.durationMin}
             update={update}
             onRevise={revise}
         />
@@ -119,26 +121,26 @@ export default function LessonEditor({ editing, where, onDone }) {
 
     return (
         <Screen
-            title={plan.topic.trim() || 'New lesson'}
+            title={details.topic.trim() || 'New lesson'}
             subtitle={dotted(
                 course && courseTitle(course),
-                plan.date ? shortDateLabel(plan.date) : 'Not scheduled',
-                plan.durationMin && `${plan.durationMin} min`,
+                details.date ? shortDateLabel(details.date) : 'Not scheduled',
+                details.durationMin && `${details.durationMin} min`,
             )}
             actions={(unsaved || saved) && actions}
             footer={footer}
-            error={valid && saving.error === CHECK_THE_FIELDS ? undefined : saving.error}
+            error={fixedSince ? undefined : saving.error}
         >
             {editing.suggested && <SuggestionNote />}
             <Disclosure title="Topic, class and length" needed={DETAIL_FIELDS.some((name) => problems[name])}>
-                <PlanDetails plan={plan} update={update} errors={saving.error ? problems : {}} />
+                <PlanDetails plan={details} update={update} errors={saving.error ? problems : {}} />
             </Disclosure>
             {sectionOf('objectives')}
             {sectionOf('activities')}
             <BelowTheFold>
                 {sectionOf('resources')}
-                <PlanExtras plan={plan} update={update} problems={problems} />
-                <Hints plan={settledPlan} />
+                <PlanExtras plan={details} update={update} problems={problems} />
+                <PlanHints selectPlan={selectPlan} />
                 {saved && <LessonRecord plan={saved} />}
             </BelowTheFold>
         </Screen>

@@ -29,11 +29,10 @@ export function searchTextOf(plan) {
     return searchTexts.get(plan);
 }
 
-export function searchPlans(plans, query) {
+/** A test for the plans that have every word of the query. */
+export function matching(query) {
     const words = foldText(query).split(/\s+/).filter(Boolean);
-    return words.length === 0
-        ? plans
-        : plans.filter((plan) => words.every((word) => searchTextOf(plan).includes(word)));
+    return (plan) => words.every((word) => searchTextOf(plan).includes(word));
 }
 
 /** [{ courseId, unit, plans }] from plans in teaching order, the unit most recently added to first. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { fitToDuration } from '../../../../functions/common/fitMinutes';
-import { searchPlans } from '../library';
+import { matching } from '../library';
 import { checkPlan, plannedMinutes } from '../planCheck';
 import { planProblems, startingPlan } from '../planForm';
 import { linkIn } from '../resources';
@@ -105,7 +105,7 @@ test('only http and https resources are links', () => {
 });
 
 test('search finds every word, anywhere in a plan, without accents or case', () => {
-    expect(['CAFE strips', 'cafe rulers'].map((query) => searchPlans([PLAN], query).length)).toEqual([1, 0]);
+    expect(['CAFE strips', 'cafe rulers'].map((query) => matching([PLAN], query).length)).toEqual([1, 0]);
 });
 
 test('the timer follows the clock, not ticks, and stands still while paused', () => {
