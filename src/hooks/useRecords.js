@@ -5,6 +5,7 @@ import { useAccount } from '../context/AccountContext';
 import { selectRecords } from '../store/records';
 import {
     selectActiveCourses,
+    selectActiveScopes,
     selectCourses,
     selectRolls,
     selectSchedule,
@@ -41,6 +42,6 @@ const SCHEDULE_ENTITIES = ['lessonPlans', 'daysOff'];
 
 export const useSchedule = (courseId) => usePerCourse(SCHEDULE_ENTITIES, [courseId], selectSchedule)[0];
 
-/** One for each course in use, and a last one for the plans that have no course. */
-export const useSchedules = () =>
-    usePerCourse(SCHEDULE_ENTITIES, [...useActiveCourses().map(({ id }) => id), undefined], selectSchedule);
+/** One for each course in use, and a last one for the plans that have no course. `loadedOnly` waits for no more plans. */
+export const useSchedules = ({ loadedOnly } = {}) =>
+    usePerCourse(loadedOnly ? [] : SCHEDULE_ENTITIES, useSelector(selectActiveScopes), selectSchedule);

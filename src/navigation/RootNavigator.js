@@ -1,19 +1,16 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { Platform, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { createOverlays, OverlayContext, useOverlays } from '../context/OverlayContext';
-import { useServices } from '../context/ServicesContext';
 import { useColors } from '../context/ThemeContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { nextPaint } from '../services/nextPaint';
-import { loadActiveCourses } from '../store/preload';
 import AppTabs from './AppTabs';
-import { loadLaterParts, useLaterParts } from './later';
+import { useLaterParts } from './later';
 import LaterScreen from './LaterScreen';
 import { LINKING, PUSHED } from './routes';
 import { screenLayout } from './screenLayout';
+import { useWarmUp } from './useWarmUp';
 
 const Stack = createStackNavigator();
 const DOCUMENT_TITLE = {
@@ -36,27 +33,6 @@ function UnderOverlays({ children }) {
             {Host && <Host />}
         </>
     );
-}
-
-/** Once Today is showing, brings in what was left out to open it quickly. A step that fails runs again on reconnecting. */
-function useWarmUp() {
-    const { session, network, onForeground } = useServices();
-    const dispatch = useDispatch();
-    useEffect(() => {
-        async function warmUp() {
-            const [{ value: parts }] = await Promise.allSettled([
-                loadLaterParts(),
-                dispatch(loadActiveCourses()),
-                session.connect(),
-            ]);
-            // A phone has these on disk. A browser must fetch them while it still can.
-            if (Platform.OS === 'web')
-                await Promise.allSettled([parts?.loadWorkbookReader(), parts?.loadDeckBuilder()]);
-        }
-        nextPaint().then(warmUp);
-        const stops = [network.subscribe(warmUp), onForeground(warmUp)];
-        return () => stops.forEach((stop) => stop());
-    }, [dispatch, network, onForeground, session]);
 }
 
 export default function RootNavigator() {

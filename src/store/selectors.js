@@ -14,6 +14,7 @@ const sortedCourses = weakMapMemoize((courses) =>
     ),
 );
 const activeAmong = weakMapMemoize((courses) => courses.filter((course) => !course.archived));
+const scopesOf = weakMapMemoize((courses) => [...courses.map(({ id }) => id), undefined]);
 const sortedStudents = weakMapMemoize(sortByName);
 const sortedPlans = weakMapMemoize(sortPlans);
 const liveIn = (table = {}) => Object.values(table).filter(({ deleted }) => !deleted);
@@ -33,6 +34,9 @@ export const selectWaiting = (state) => ({
 export const selectCourses = (state) => sortedCourses(selectRecords(state, 'courses'));
 
 export const selectActiveCourses = (state) => activeAmong(selectCourses(state));
+
+/** The ids of the courses in use, then undefined for whatever belongs to no course. */
+export const selectActiveScopes = (state) => scopesOf(selectActiveCourses(state));
 
 export const selectCourse = (state, courseId) => selectCourses(state).find(({ id }) => id === courseId);
 

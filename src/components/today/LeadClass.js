@@ -1,7 +1,7 @@
 import { Suspense } from 'react';
 import { themedStyles } from '../../context/ThemeContext';
 import { useOpen } from '../../hooks/useOpen';
-import { useRolls, useSchedule } from '../../hooks/useRecords';
+import { useRolls } from '../../hooks/useRecords';
 import { RADIUS, SPACE, TOUCH } from '../../theme/theme';
 import { currentStudents } from '../../utils/attendance/enrolment';
 import { countLabel, dotted } from '../../utils/common/text';
@@ -22,26 +22,30 @@ import RollPill from './RollPill';
 import { useClassMenu } from './useClassMenu';
 
 function LastLessonAbsences({ plan, students, today }) {
+    const styles = useStyles();
+    const open = useOpen();
     const rolls = useRolls(plan.courseId, { from: plan.date, to: plan.date });
     const behind = whoMissed(plan, rolls, students, today).filter(({ caughtUp }) => !caughtUp);
     return (
         behind.length > 0 && (
-            <Text variant="small" tone="soft">
-                {missedSentence(
-                    plan,
-                    behind.map(({ student }) => student),
-                )}
-            </Text>
+            <Touchable style={styles.absences} onPress={() => open.lesson(plan)}>
+                <Text variant="small" tone="soft">
+                    {missedSentence(
+                        plan,
+                        behind.map(({ student }) => student),
+                    )}
+                </Text>
+            </Touchable>
         )
     );
 }
 
-export default function LeadClass({ entry, when, students, roll, unsaved }) {
+export default function LeadClass({ entry, when, schedule, students, roll, unsaved }) {
     const styles = useStyles();
     const open = useOpen();
     const openMenu = useClassMenu(entry);
     const { course, date, slot, plan } = entry;
-    const lastLesson = lessonBefore(useSchedule(course.id), entry);
+    const lastLesson = lessonBefore(schedule, entry);
     const bring = plan ? thingsToBring(plan) : [];
 
     return (
@@ -117,6 +121,7 @@ export default function LeadClass({ entry, when, students, roll, unsaved }) {
 }
 
 const useStyles = themedStyles((colors) => ({
+    absences: { minHeight: TOUCH, marginVertical: -SPACE.md, justifyContent: 'center' },
     heading: { marginRight: -14 },
     titles: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH },
     lesson: { backgroundColor: colors.page, borderRadius: RADIUS.md, paddingVertical: SPACE.xs },

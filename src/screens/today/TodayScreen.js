@@ -15,6 +15,7 @@ import TodayBanner from '../../components/today/TodayBanner';
 import TodayLog from '../../components/today/TodayLog';
 import TodayTasks from '../../components/today/TodayTasks';
 import { useOverlays } from '../../context/OverlayContext';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useDraftList } from '../../hooks/useLocal';
 import { useMoment } from '../../hooks/useNow';
 import { useRecentRolls } from '../../hooks/useRecentRolls';
@@ -34,7 +35,9 @@ export default function TodayScreen() {
     const daysOff = useRecords('daysOff');
     const recent = useRecentRolls(today);
     const rollDrafts = useDraftList('roll');
-    const classes = teachingDay(useSchedules(), today);
+    // The launch has already loaded the plans that today needs.
+    const schedules = useSchedules({ loadedOnly: !useHasPainted() });
+    const classes = teachingDay(schedules, today);
 
     function rollState(course) {
         const { students = [], rolls = [] } = recent.find((each) => each.course === course) ?? {};
@@ -77,7 +80,13 @@ export default function TodayScreen() {
                     />
                 </EmptyState>
             )}
-            {lead && <LeadClass {...lead} {...rollState(lead.entry.course)} />}
+            {lead && (
+                <LeadClass
+                    {...lead}
+                    {...rollState(lead.entry.course)}
+                    schedule={schedules.find(({ course }) => course === lead.entry.course)}
+                />
+            )}
             {!lead && recent.length > 0 && <NoClasses daysOff={daysOff} today={today} />}
             {others.length > 0 && (
                 <Section title="Also today">

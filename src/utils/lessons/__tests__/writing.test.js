@@ -105,7 +105,9 @@ test('only http and https resources are links', () => {
 });
 
 test('search finds every word, anywhere in a plan, without accents or case', () => {
-    expect(['CAFE strips', 'cafe rulers'].map((query) => matching([PLAN], query).length)).toEqual([1, 0]);
+    expect(['CAFE strips', 'cafe rulers'].map((query) => [PLAN].filter(matching(query)).length)).toEqual([
+        1, 0,
+    ]);
 });
 
 test('the timer follows the clock, not ticks, and stands still while paused', () => {
