@@ -10,7 +10,17 @@ import MarkSheet from './MarkSheet';
 import RollRow from './RollRow';
 
 /** Each row reads its own mark from the draft, so a tap draws one row again and not the list. */
-export default memo(function RollList({ draftKey, date, students, roll, rolls, change, header, onSignedIn }) {
+export default memo(function RollList({
+    draftKey,
+    date,
+    students,
+    query,
+    roll,
+    rolls,
+    change,
+    header,
+    onSignedIn,
+}) {
     const { openSheet } = useOverlays();
     const signingIn = useRollEdits(draftKey, (edits) => isSigningIn(roll, edits));
     const earlier = useMemo(() => rolls.filter((other) => other.date < date), [rolls, date]);
@@ -39,6 +49,7 @@ export default memo(function RollList({ draftKey, date, students, roll, rolls, c
             header={header}
             sections={[{ data: students }]}
             rowsInView={11}
+            query={query}
             renderItem={(student) => (
                 <RollRow
                     student={student}

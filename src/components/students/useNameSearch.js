@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { searchByName } from '../../utils/common/names';
-import SearchField from '../fields/SearchField';
+import ListSearch from '../fields/ListSearch';
 
 const EASY_TO_SCROLL = 40;
 
@@ -14,6 +14,6 @@ export function useNameSearch(students) {
     }, [offered, students, query]);
     return {
         matches,
-        box: offered && <SearchField label="Search students" value={query} onChange={setQuery} />,
+        box: offered && <ListSearch label="Search students" initial={query} onQuery={setQuery} />,
     };
 }

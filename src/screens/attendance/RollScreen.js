@@ -37,7 +37,8 @@ function DayRoll({ course, date, navigation }) {
     const { roll, draftKey, students, unlisted } = sheet;
     const [justSaved, setJustSaved] = useState(false);
     const openMenu = useRollMenu(sheet, navigation.goBack);
-    const [query, setQuery] = useState(null);
+    const [searching, setSearching] = useState(false);
+    const [query, setQuery] = useState('');
     const shown = useMemo(() => (query ? searchByName(students, query) : students), [students, query]);
 
     const saving = useAction(async () => {
@@ -64,12 +65,12 @@ function DayRoll({ course, date, navigation }) {
         ),
         [date, today, navigation],
     );
-    const searching = query !== null;
+
     const searchBox = useRef(null);
-    const readyForNextName = useStableCallback(() => {
-        if (!searching) return;
+    const readyForNextName = useStableCallback(() => searchBox.current?.startAgain());
+    const toggleSearch = useStableCallback(() => {
+        setSearching(!searching);
         setQuery('');
-        searchBox.current.focus();
     });
     const notices = useRollNotices(sheet, { course, date, today, query });
     const actions = useMemo(
@@ -78,12 +79,12 @@ function DayRoll({ course, date, navigation }) {
                 <IconButton
                     icon={searching ? 'close' : 'search'}
                     label={searching ? 'Close search' : 'Search'}
-                    onPress={() => setQuery(searching ? null : '')}
+                    onPress={toggleSearch}
                 />
                 {!searching && <IconButton icon="menu" label="Roll menu" onPress={openMenu} />}
             </>
         ),
-        [searching, openMenu],
+        [searching, toggleSearch, openMenu],
     );
     const frame = {
         title: courseTitle(course),
@@ -157,9 +158,7 @@ function DayRoll({ course, date, navigation }) {
                     <RollSearch
                         ref={searchBox}
                         sheet={sheet}
-                        found={shown}
-                        value={query}
-                        onChange={setQuery}
+                        onQuery={setQuery}
                         onSignedIn={readyForNextName}
                     />
                 ) : (
@@ -173,6 +172,7 @@ function DayRoll({ course, date, navigation }) {
                 draftKey={draftKey}
                 date={date}
                 students={shown}
+                query={searching ? query : undefined}
                 roll={roll}
                 rolls={sheet.rolls}
                 change={sheet.change}

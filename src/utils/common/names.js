@@ -1,5 +1,6 @@
 import { groupBy } from './lists';
 import { compareText, foldText } from './text';
+import { oncePerRecord } from './values';
 
 const firstLetter = (name) => Array.from(name)[0] ?? '';
 
@@ -26,10 +27,12 @@ export const initialsOf = ({ firstName, lastName }) =>
 
 const searchable = (text) => foldText(text).replace(/['’.]/g, '');
 
+const searchableNameOf = oncePerRecord((student) => searchable(fullName(student)));
+
 /** Those with every word of the query in their name, in any order. */
 export function searchByName(students, query) {
     const words = searchable(query).split(/[\s,-]+/);
-    return students.filter((student) => words.every((word) => searchable(fullName(student)).includes(word)));
+    return students.filter((student) => words.every((word) => searchableNameOf(student).includes(word)));
 }
 
 /** `order` is 'firstName' or 'lastName'. */

@@ -3,6 +3,12 @@ export const sameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringi
 
 export const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
 
+/** Remembers what `derive` gives for each version of a record. */
+export function oncePerRecord(derive) {
+    const derived = new WeakMap();
+    return (record) => derived.get(record) ?? derived.set(record, derive(record)).get(record);
+}
+
 /** The fields that differ, as `after` has them. One that it lacks is there as undefined. */
 export const changedFields = (before, after) =>
     pick(

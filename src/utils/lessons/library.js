@@ -1,33 +1,17 @@
 import { groupBy } from '../common/lists';
 import { foldText } from '../common/text';
+import { oncePerRecord } from '../common/values';
 
-const searchTexts = new WeakMap();
-
-/** Folded once per version of a plan, so that a keystroke only scans. */
-export function searchTextOf(plan) {
-    if (!searchTexts.has(plan)) {
-        const { topic, unit, objectives, activities, resources, homework, support, extension, reflection } =
-            plan;
-        const steps = activities.flatMap(({ title, description }) => [title, description]);
-        searchTexts.set(
-            plan,
-            foldText(
-                [
-                    topic,
-                    unit,
-                    ...objectives,
-                    ...steps,
-                    ...resources,
-                    homework,
-                    support,
-                    extension,
-                    reflection,
-                ].join('\n'),
-            ),
-        );
-    }
-    return searchTexts.get(plan);
-}
+/** Folded once, so that a keystroke only scans. */
+export const searchTextOf = oncePerRecord((plan) => {
+    const { topic, unit, objectives, activities, resources, homework, support, extension, reflection } = plan;
+    const steps = activities.flatMap(({ title, description }) => [title, description]);
+    return foldText(
+        [topic, unit, ...objectives, ...steps, ...resources, homework, support, extension, reflection].join(
+            '\n',
+        ),
+    );
+});
 
 /** A test for the plans that have every word of the query. */
 export function matching(query) {
