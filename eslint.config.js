@@ -34,7 +34,10 @@ module.exports = [
         rules: {
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'prefer-const': 'error',
-            'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+            'import/order': [
+                'error',
+                { 'newlines-between': 'never', alphabetize: { order: 'asc', caseInsensitive: true } },
+            ],
             'import/no-named-as-default-member': 'off',
             'import/no-named-as-default': 'off',
             'import/no-restricted-paths': ['error', { zones: [...upwardImports, toolingImports] }],

@@ -1,6 +1,5 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
-
 const config = require('../scripts/tuneMetro')(getDefaultConfig(__dirname));
 
 // The app's source lies above this folder.

@@ -15,8 +15,9 @@ export function createJournal({ slots, ledger, store }) {
     const inTurn = (job) =>
         closed ? Promise.reject(new PlainError('This account is no longer open here.')) : enqueue(job);
 
-    async function writeUnwritten() {
-        for (const [key, value] of unwritten) {
+    async function writeUnwritten(keys = [...unwritten.keys()]) {
+        for (const key of keys) {
+            const value = unwritten.get(key);
             await (value === undefined ? slots.remove(key) : slots.write(key, value));
             unwritten.delete(key);
         }
@@ -78,7 +79,7 @@ export function createJournal({ slots, ledger, store }) {
                 // The tap or key behind it gets its frame first.
                 await new Promise((resolve) => setTimeout(resolve));
                 unwritten.set(key, readValue());
-                return reportingFailure(writeUnwritten);
+                return reportingFailure(() => writeUnwritten([key]));
             }),
 
         /** Lets the writes already asked for finish, and refuses any more. */

@@ -6,6 +6,9 @@ export const isLocalKey = (key) => /^(draft|preference)\./.test(key);
 
 export const draftKey = (kind, courseId, id) => `draft.${courseId ?? NO_COURSE}.${kind}_${id}`;
 
+/** The draft holds the `studentId` too, so that it goes when the child does. */
+export const logDraftKey = ({ id, courseId }, date) => draftKey('log', courseId, `${id}-${date}`);
+
 export const preferenceKey = (name) => `preference.${NO_COURSE}.${name}`;
 
 /** [{ key, kind, courseId, id, value }] */
@@ -33,10 +36,3 @@ export const setLocal =
         // The journal raises the "couldn't save" banner, and the value is still in memory.
         await journal.writeLocal(key, takeLatest).catch(() => {});
     };
-
-export const dropCourseDrafts = (courseId) => (dispatch, getState) =>
-    Promise.all(
-        draftsIn(getState().local)
-            .filter((draft) => draft.courseId === courseId)
-            .map(({ key }) => dispatch(setLocal(key, undefined))),
-    );

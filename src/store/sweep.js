@@ -1,7 +1,7 @@
 import { ENTITY_NAMES } from '../config/entities';
 import { parentsOf } from '../utils/records/versions';
 import { applyChange, editRecords, remove } from './edit';
-import { dropCourseDrafts } from './local';
+import { draftsIn, setLocal } from './local';
 import { selectOrphans, selectStored } from './records';
 
 const CHILD_ENTITIES = ENTITY_NAMES.filter((entity) => parentsOf(entity).length > 0);
@@ -9,6 +9,13 @@ const CHILD_ENTITIES = ENTITY_NAMES.filter((entity) => parentsOf(entity).length 
 const orphansIn = (state, courseId) =>
     CHILD_ENTITIES.flatMap((entity) =>
         selectOrphans(state, entity, courseId).map((record) => remove(entity, record)),
+    );
+
+const orphanedDrafts = (state) =>
+    draftsIn(state.local).filter(({ courseId, value: { studentId } }) =>
+        Object.entries({ courses: courseId, students: studentId }).some(
+            ([entity, id]) => id && selectStored(state, entity, { id, courseId })?.deleted,
+        ),
     );
 
 /** Tombstones the children of deleted parents. It can stop anywhere and be run again. */
@@ -21,9 +28,8 @@ export const sweep = () => async (dispatch, getState, account) => {
         await journal.transact((transaction) =>
             orphansIn(getState(), courseId).forEach((change) => applyChange(transaction, change, account)),
         );
-        if (selectStored(getState(), 'courses', { id: courseId })?.deleted)
-            await dispatch(dropCourseDrafts(courseId));
     }
+    await Promise.all(orphanedDrafts(getState()).map(({ key }) => dispatch(setLocal(key, undefined))));
     // A deletion may have arrived meanwhile, so a course leaves the list only if it is clear right now.
     await journal.updateLedger(({ unswept }) => ({
         unswept: unswept.filter(

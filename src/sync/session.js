@@ -1,6 +1,5 @@
 import { editRecords, put } from '../store/edit';
 import { openingProblem } from '../store/loader';
-
 import { openStore } from '../store/openStore';
 import { loadForToday } from '../store/preload';
 import { selectWaiting } from '../store/selectors';

@@ -160,6 +160,21 @@ test('"which days did my child miss?" takes two taps', async ({ t }) => {
     expect([text.includes('4 Jan 2027'), text.includes('Ben')]).toEqual([true, false]);
 });
 
+test('a long list draws the rest as it is scrolled, and a search starts again from the top', async ({
+    t,
+    page,
+}) => {
+    await t.startWith((uid) => sampleYear(uid, TODAY));
+    await t.openCourse('Maths 5A', 'Lessons');
+    await t.role('button', 'Copy unit Fractions 5').hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000);
+        await expect(t.role('button', 'Copy unit Fractions')).toBeInViewport({ timeout: 300 });
+    }).toPass();
+    await t.fill({ 'Search lessons': 'fractions' });
+    await expect(t.role('button', 'Copy unit Fractions 5')).toBeInViewport();
+});
+
 test('a long register opens on the latest day, and scrolls under its names and dates', async ({
     t,
     page,

@@ -62,6 +62,19 @@ test('check 8: with the assistant unreachable the inputs stay, and a late reply 
     await expect(t.field('Objective 2')).toHaveCount(0);
 });
 
+test('a silent assistant is given up on after 30 seconds', async ({ t, page }) => {
+    await t.startWith(smallSchool());
+    await page.route(/generateLessonPlan/, () => {});
+    await t.tap(/Plan it$/);
+    await t.fill({ Topic: 'Volcanoes' });
+    await Promise.all([page.waitForRequest(/generateLessonPlan/), t.tap('Generate')]);
+    await page.clock.fastForward(20_000);
+    await t.sees('Drafting your lesson');
+    await page.clock.fastForward(10_000);
+    await t.sees("Couldn't generate; try again");
+    await expect(t.field('Topic')).toHaveValue('Volcanoes');
+});
+
 test('a template is reordered, fitted, revised and undone', async ({ t, page }) => {
     await t.startWith(smallSchool({ slots }));
     for (const name of [/Plan it$/, 'Template']) await t.tap(name);

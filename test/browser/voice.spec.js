@@ -59,6 +59,16 @@ test('check 12, spoken: a recording goes through the real model client', async (
     server.close();
 });
 
+test('a recording is sent at 30 seconds, even if the button is still held', async ({ t, page }) => {
+    await t.startWith(school);
+    await t.tap('Voice');
+    await t.role('button', 'Hold to speak').hover();
+    await page.mouse.down();
+    await t.sees('Listening. Release to send');
+    const [request] = await Promise.all([page.waitForRequest(/voiceIntent/), page.clock.fastForward(30_000)]);
+    expect(request.postDataJSON().data.audio.mimeType).toBe('audio/webm');
+});
+
 test.describe('with the microphone denied', () => {
     // Granting one permission denies the rest.
     test.use({ permissions: ['clipboard-read'] });

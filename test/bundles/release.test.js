@@ -28,6 +28,13 @@ describe('the release', () => {
         if (status !== 0) throw new Error(stdout + stderr);
     }, 1_500_000);
 
+    test('for the web asks for its first bundle to be compiled as it downloads', () => {
+        const [, bundle] = /<script src="(.+?)"/.exec(readFileSync(join(OUTPUT, 'index.html'), 'utf8'));
+        expect(readFileSync(join(OUTPUT, bundle), 'utf8').split('\n', 1)).toEqual([
+            '//# allFunctionsCalledOnLoad',
+        ]);
+    });
+
     test.each(['web', 'android', 'ios'])(
         'for %s holds the app and its settings, and nothing from dev/ or the server',
         (platform) => {

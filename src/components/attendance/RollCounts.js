@@ -1,10 +1,8 @@
 import { memo } from 'react';
-
 import { shallowEqual } from 'react-redux';
 import { STATUSES } from '../../config/choices';
 import { themedStyles } from '../../context/ThemeContext';
 import { useRollEdits } from '../../hooks/useRollDraft';
-
 import { RADIUS, SPACE } from '../../theme/theme';
 import { liveCounts } from '../../utils/attendance/rollEdits';
 import { Box } from '../common/primitives';

@@ -3,7 +3,6 @@ import { useEdit } from '../../hooks/useEdit';
 import { editCalendar } from '../../store/changes/courses';
 import { pushBackLessons } from '../../store/changes/lessons';
 import { put } from '../../store/edit';
-
 import { countLabel } from '../../utils/common/text';
 import { movedMessage, topicsLabel } from '../../utils/lessons/pushBack';
 import ConfirmSheet from '../sheets/ConfirmSheet';

@@ -7,7 +7,6 @@ import { firstWeekday } from '../../services/device';
 import { weekdayLabel } from '../../utils/common/dateLabels';
 import { dayOfMonth, shiftDate, weekdayOf, weekStartOf } from '../../utils/common/dates';
 import { dotted } from '../../utils/common/text';
-
 import { buildWeek, dateToPlan } from '../../utils/lessons/week';
 import Button from '../common/Button';
 import CardList, { byPlace } from '../common/CardList';

@@ -1,5 +1,4 @@
 import { rateLabel } from '../../utils/attendance/rate';
-
 import { courseTitle } from '../../utils/courses/courses';
 import { averageLabel } from '../../utils/grades/averages';
 import Row from '../common/Row';

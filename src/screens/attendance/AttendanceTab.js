@@ -53,7 +53,7 @@ export default function AttendanceTab() {
     const [month, setMonth] = useState(monthOf((course.archived && allRolls.at(-1)?.date) || today));
     const rolls = useMemo(() => rollsWithin(allRolls, range), [allRolls, range]);
     const rows = useMemo(() => registerRows(rolls, students, today), [rolls, students, today]);
-    const { box, matches } = useNameSearch(students);
+    const { box, query, matches } = useNameSearch(students);
     const openStudent = useStableCallback((student) => open.student(student, range));
 
     useHeaderPress(() =>
@@ -156,7 +156,13 @@ export default function AttendanceTab() {
                     {rangeButton}
                     {!nothing && box}
                     {nothing || (
-                        <Register rolls={rolls} rows={rows} matches={matches} onOpenStudent={openStudent} />
+                        <Register
+                            key={query}
+                            rolls={rolls}
+                            rows={rows}
+                            matches={matches}
+                            onOpenStudent={openStudent}
+                        />
                     )}
                 </PageWidth>
             ) : (

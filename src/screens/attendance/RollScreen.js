@@ -11,13 +11,11 @@ import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
-
 import NoStudents from '../../components/students/NoStudents';
 import { useOverlays } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useNow';
-
 import { useRollDraft } from '../../hooks/useRollDraft';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { confirmSaved } from '../../services/haptics';
@@ -25,7 +23,6 @@ import { nextPaint } from '../../services/nextPaint';
 import { saveRoll } from '../../store/changes/attendance';
 import { NO_EDITS } from '../../utils/attendance/rollEdits';
 import { searchByName } from '../../utils/common/names';
-
 import { courseTitle } from '../../utils/courses/courses';
 
 function DayRoll({ course, date, navigation }) {

@@ -13,13 +13,14 @@ import { LIMITS } from '../../config/limits';
 import { useOverlays } from '../../context/OverlayContext';
 import { useEdit } from '../../hooks/useEdit';
 import { useForm } from '../../hooks/useForm';
+import { useLocal } from '../../hooks/useLocal';
 import { useRecords, useStudents } from '../../hooks/useRecords';
-import { useStartedLogs } from '../../hooks/useStartedLogs';
 import { useUnlogged } from '../../hooks/useUnlogged';
 import { deleteRecord, saveRecord } from '../../store/edit';
+import { logDraftKey } from '../../store/local';
 import { longDateLabel } from '../../utils/common/dateLabels';
 import { fullName } from '../../utils/common/names';
-import { pick } from '../../utils/common/values';
+import { changedFields, pick } from '../../utils/common/values';
 import { keepsDailyLog } from '../../utils/courses/courses';
 import { problemsOf } from '../../utils/records/fields';
 
@@ -39,6 +40,14 @@ const YES_OR_NO = [
 
 const asLogged = (values) => ({ ...values, sleepMinutes: values.slept ? values.sleepMinutes : undefined });
 
+// Another device may have saved the entry since this one started it.
+const startingValues = (log, started) => ({
+    ...BLANK,
+    ...log,
+    ...started,
+    notes: [log?.notes, started?.notes].filter(Boolean).join('\n'),
+});
+
 function Entry({ course, student, date, navigation }) {
     const dispatch = useDispatch();
     const { toast } = useOverlays();
@@ -46,14 +55,14 @@ function Entry({ course, student, date, navigation }) {
     const logs = useRecords('dailyLogs', course.id, { from: date, to: date });
     const logOf = ({ id }) => logs.find(({ studentId }) => studentId === id);
     const log = logOf(student);
-    const [started, keep] = useStartedLogs(course.id, date);
+    const [started, keep] = useLocal(logDraftKey(student, date));
     const students = useStudents(course.id);
     const previous = !log && students.slice(0, students.indexOf(student)).findLast(logOf);
     const others = useUnlogged(course.id, date).filter((other) => other !== student);
     const next = others.find((other) => students.indexOf(other) > students.indexOf(student)) ?? others[0];
 
     const form = useForm({
-        initial: { ...BLANK, ...log, ...started[student.id] },
+        initial: startingValues(log, started),
         validate: (values) => problemsOf('dailyLogs', asLogged(values)),
         async onSubmit(values, changes, stopHere) {
             await dispatch(
@@ -64,7 +73,7 @@ function Entry({ course, student, date, navigation }) {
                     date,
                 }),
             );
-            keep(student.id, undefined);
+            keep(undefined);
             toast(`Saved for ${student.firstName}`);
             if (next && !stopHere) navigation.setParams({ studentId: next.id });
             else leave();
@@ -73,10 +82,13 @@ function Entry({ course, student, date, navigation }) {
     const leave = useLeaveGuard(form.dirty);
     const { field } = form;
     const remove = async () => (await edit(deleteRecord('dailyLogs', log), 'Entry deleted')) && leave();
-    const leaveWith = (values) => keep(student.id, values).then(() => leave());
+    const leaveWith = (draft) => keep(draft).then(() => leave());
     const secondary =
         !log && form.dirty && !form.valid
-            ? { label: 'Finish later', onPress: () => leaveWith(form.values) }
+            ? {
+                  label: 'Finish later',
+                  onPress: () => leaveWith({ ...changedFields(BLANK, form.values), studentId: student.id }),
+              }
             : next && { label: 'Save', onPress: () => form.submit(true) };
 
     return (
@@ -105,11 +117,11 @@ function Entry({ course, student, date, navigation }) {
             </Card>
             <TextField multiline label="Notes" {...field('notes')} />
             {log && <Button variant="danger" icon="trash" label="Delete entry" onPress={remove} />}
-            {!log && started[student.id] && (
+            {started && (
                 <Button
                     variant="danger"
                     icon="trash"
-                    label="Discard entry"
+                    label="Discard draft"
                     onPress={() => leaveWith(undefined)}
                 />
             )}

@@ -9,11 +9,12 @@ import Row from '../../components/common/Row';
 import ScreenBody from '../../components/common/ScreenBody';
 import NoStudents from '../../components/students/NoStudents';
 import { useOpenCourse } from '../../context/CourseContext';
+import { useDraftList } from '../../hooks/useLocal';
 import { useToday } from '../../hooks/useNow';
 import { useOpen } from '../../hooks/useOpen';
 import { useRecords, useStudents } from '../../hooks/useRecords';
-import { useStartedLogs } from '../../hooks/useStartedLogs';
 import { useUnlogged } from '../../hooks/useUnlogged';
+import { logDraftKey } from '../../store/local';
 import { isEnrolledOn } from '../../utils/attendance/enrolment';
 import { relativeDateLabel } from '../../utils/common/dateLabels';
 import { groupBy } from '../../utils/common/lists';
@@ -29,7 +30,7 @@ export default function DailyLogTab() {
     const students = useStudents(course.id);
     const logs = useRecords('dailyLogs', course.id);
     const waiting = useUnlogged(course.id, date);
-    const [started] = useStartedLogs(course.id, date);
+    const started = useDraftList('log').map(({ key }) => key);
     if (students.length === 0)
         return (
             <ScreenBody>
@@ -46,7 +47,7 @@ export default function DailyLogTab() {
                 leading={<Avatar student={student} />}
                 title={fullName(student)}
                 subtitle={
-                    (started[student.id] && 'Started, not saved yet') ||
+                    (started.includes(logDraftKey(student, date)) && 'Started, not saved yet') ||
                     (log && logSummary(log)) ||
                     (waiting.includes(student) ? 'Not logged yet' : 'Away')
                 }

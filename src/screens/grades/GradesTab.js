@@ -43,7 +43,7 @@ export default function GradesTab({ navigation }) {
         [everyone, page, today],
     );
 
-    const { box, matches } = useNameSearch(students);
+    const { box, query, matches } = useNameSearch(students);
 
     const openSetup = () => navigation.navigate('Evaluation', { courseId: course.id });
     const editAssessment = (assessment) =>
@@ -91,7 +91,7 @@ export default function GradesTab({ navigation }) {
             {hasGrid && box}
             {hasGrid && (
                 <GradeGrid
-                    key={page.period.id}
+                    key={`${page.period.id} ${query}`}
                     page={page}
                     scale={scale}
                     students={students}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import GenerateScreen from '../../components/assistant/GenerateScreen';
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
-
 import Stack from '../../components/common/Stack';
 import Field from '../../components/fields/Field';
 import LessonPicker from '../../components/lessons/LessonPicker';

@@ -5,7 +5,6 @@ import BelowTheFold from '../../components/common/BelowTheFold';
 import Button from '../../components/common/Button';
 import Disclosure from '../../components/common/Disclosure';
 import IconButton from '../../components/common/IconButton';
-
 import Screen from '../../components/common/Screen';
 import LessonRecord from '../../components/lessons/LessonRecord';
 import PlanDetails, { DETAIL_FIELDS } from '../../components/lessons/PlanDetails';
@@ -28,7 +27,6 @@ import { shortDateLabel } from '../../utils/common/dateLabels';
 import { PlainError } from '../../utils/common/errors';
 import { dotted } from '../../utils/common/text';
 import { courseTitle } from '../../utils/courses/courses';
-
 import { planProblems } from '../../utils/lessons/planForm';
 import { problemsOf } from '../../utils/records/fields';
 

@@ -10,7 +10,6 @@ import { useSignOut } from '../../components/settings/useSignOut';
 import FormSheet from '../../components/sheets/FormSheet';
 import { useAccount } from '../../context/AccountContext';
 import { useOverlays } from '../../context/OverlayContext';
-
 import { useAction } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useRecords';
 import { shareFile } from '../../services/sharing';

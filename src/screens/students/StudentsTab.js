@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import Button from '../../components/common/Button';
 import CardList from '../../components/common/CardList';
-import EmptyState from '../../components/common/EmptyState';
 import PageWidth from '../../components/common/PageWidth';
 import ScreenBody from '../../components/common/ScreenBody';
 import MenuSheet from '../../components/sheets/MenuSheet';
@@ -48,7 +47,7 @@ export default function StudentsTab({ navigation: { navigate } }) {
         ),
     );
 
-    const { box, matches } = useNameSearch(students);
+    const { box, query, matches } = useNameSearch(students);
     const tallies = useMemo(() => tallyStudents(rolls, students), [rolls, students]);
     const sections = useMemo(() => {
         const sorted = (byMissed ? mostMissedFirst(tallies) : tallies).filter(({ student }) =>
@@ -85,7 +84,7 @@ export default function StudentsTab({ navigation: { navigate } }) {
         <ScreenBody list footer={footer}>
             {box && <PageWidth>{box}</PageWidth>}
             <CardList
-                header={!students.some(matches) && <EmptyState icon="search" title="Nobody by that name" />}
+                query={query}
                 sections={sections}
                 keyOf={({ student }) => student.id}
                 renderItem={(tally) => <StudentRow {...tally} onPress={() => open.student(tally.student)} />}

@@ -4,7 +4,7 @@ import { deleteRoll, saveRoll } from '../changes/attendance';
 import { addStudents } from '../changes/students';
 import { patch, put, remove } from '../edit';
 import { exportRecords } from '../exportRecords';
-import { draftKey, setLocal } from '../local';
+import { draftKey, logDraftKey, setLocal } from '../local';
 import { selectRolls } from '../selectors';
 import { sweep } from '../sweep';
 
@@ -95,6 +95,17 @@ test('a course holds at most 1,000 students', async () => {
     await expect(
         device.dispatch(addStudents(course.id, [{ firstName: 'One', lastName: 'More' }])),
     ).rejects.toThrow('1,000');
+});
+
+test('a deleted child’s unfinished log goes too', async () => {
+    const { students } = await device.addClass(2);
+    for (const child of students)
+        await device.dispatch(
+            setLocal(logDraftKey(child, DAY), { studentId: child.id, notes: 'Bumped knee' }),
+        );
+    await device.edit(remove('students', students[0]));
+    await device.dispatch(sweep());
+    expect(Object.keys((await device.restart()).getState().local)).toEqual([logDraftKey(students[1], DAY)]);
 });
 
 test('deleting a course hides its records at once, and the sweep leaves only tombstones, even after a restart', async () => {

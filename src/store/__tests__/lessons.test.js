@@ -120,13 +120,14 @@ test('a restored course joins the A week that the others are on', async () => {
 test('copying a unit again adds only its new lessons', async () => {
     const other = (await device.addClass(0)).course;
     const copy = (plans) => device.dispatch(copyLessons(plans, [other.id], { date: PLAN.date }));
-    const unit = [saved, await device.add('lessonPlans', { ...PLAN, courseId: course.id, topic: 'Thirds' })];
+    const add = (topic) => device.add('lessonPlans', { ...PLAN, courseId: course.id, topic });
+    const unit = [saved, await add('Thirds'), await add('Halves')];
     await copy([saved]);
-    expect((await copy(unit)).records).toMatchObject([{ topic: 'Thirds' }]);
+    expect((await copy(unit)).records).toMatchObject([{ topic: 'Thirds' }, { topic: 'Halves' }]);
     await expect(copy(unit)).rejects.toThrow('already there');
 });
 
-test('activities carried twice arrive once, with their lesson’s resources', async () => {
+test('carried activities bring their lesson’s resources', async () => {
     await device.add('lessonPlans', {
         ...PLAN,
         courseId: course.id,
@@ -134,12 +135,10 @@ test('activities carried twice arrive once, with their lesson’s resources', as
         activities: [activity('Three')],
         resources: ['Glue'],
     });
-    const carry = () =>
-        device.dispatch(
-            markTaught({ ...saved, resources: ['Strips'] }, { carried: [activity('Two')] }, PLAN.date),
-        );
-    await carry();
-    expect((await carry()).records[0]).toMatchObject({
+    const { records } = await device.dispatch(
+        markTaught({ ...saved, resources: ['Strips'] }, { carried: [activity('Two')] }, PLAN.date),
+    );
+    expect(records[0]).toMatchObject({
         activities: [activity('Two'), activity('Three')],
         resources: ['Glue', 'Strips'],
     });

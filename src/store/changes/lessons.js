@@ -2,7 +2,7 @@ import { LIMITS } from '../../config/limits';
 import { PlainError } from '../../utils/common/errors';
 import { changedFields } from '../../utils/common/values';
 import { continuationOf, nextLessonAfter, withCarried } from '../../utils/lessons/carryOver';
-import { copiesFor, hasCopyOf } from '../../utils/lessons/copy';
+import { copiesFor, lackedBy } from '../../utils/lessons/copy';
 import { withoutBlankLines } from '../../utils/lessons/planForm';
 import { pushBack } from '../../utils/lessons/pushBack';
 import { plannedSlot } from '../../utils/lessons/subjects';
@@ -66,8 +66,7 @@ export const copyLessons =
         }));
         const copies = courseIds.flatMap((courseId) => {
             const schedule = selectSchedule(getState(), courseId);
-            const lacking = sources.filter(({ plan }) => plans.length === 1 || !hasCopyOf(schedule, plan));
-            return copiesFor(schedule, lacking, moment);
+            return copiesFor(schedule, plans.length === 1 ? sources : lackedBy(schedule, sources), moment);
         });
         if (copies.length === 0) throw new PlainError('Every one of these lessons is already there.');
         return dispatch(editRecords(copies.map((copy) => put('lessonPlans', copy))));

@@ -66,9 +66,11 @@ function replacer(rules, joinRivals) {
                         .map(({ replacement }) => replacement),
                 ),
             ];
-            if (length === 0 || replacements.includes(undefined)) continue;
-            result += text.slice(copied, tokens[at].start) + joinRivals(replacements);
+            if (length === 0) continue;
+            const { start } = tokens[at];
             at += length - 1;
+            if (replacements.includes(undefined)) continue;
+            result += text.slice(copied, start) + joinRivals(replacements);
             copied = tokens[at].end;
         }
         return result + text.slice(copied);

@@ -1,6 +1,5 @@
 import { LIMITS } from '../../config/limits';
 import { sumOf } from '../common/lists';
-import { sameValue } from '../common/values';
 import { hasTimetable } from '../timetable/meetings';
 import { firstClasses } from './classes';
 import { contentOf } from './copy';
@@ -33,11 +32,7 @@ export function nextLessonAfter(schedule, plan, today) {
 
 /** The next lesson's fields once it opens with the `carried` activities, and lists what their lesson needed. */
 export const withCarried = (next, plan, carried) => ({
-    activities: [
-        // A lesson that is marked taught a second time has already carried them.
-        ...carried.filter((activity, index) => !sameValue(activity, next.activities[index])),
-        ...next.activities,
-    ],
+    activities: [...carried, ...next.activities],
     resources: [...new Set([...next.resources, ...plan.resources])].slice(0, LIMITS.planItems),
 });
 

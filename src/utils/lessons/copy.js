@@ -19,8 +19,13 @@ const CONTENT_FIELDS = [
 /** What a copy takes: the teaching, without its date, how it went or its context, which describes one class. */
 export const contentOf = (plan) => pick(plan, CONTENT_FIELDS);
 
-export const hasCopyOf = ({ plans }, { id, topic, unit }) =>
-    plans.some((plan) => plan.topic === topic && plan.unit === unit) && !plans.some((plan) => plan.id === id);
+/** The sources that a course has no copy of. They are counted, since a unit can repeat a topic. */
+export const lackedBy = ({ course, plans }, sources) =>
+    sources.filter(({ plan }, index) => {
+        const alike = ({ topic, unit }) => topic === plan.topic && unit === plan.unit;
+        const earlier = sources.slice(0, index).filter((source) => alike(source.plan));
+        return plan.courseId === course.id || earlier.length >= plans.filter(alike).length;
+    });
 
 /** Copies of [{ plan, label }] for a course, on its next free classes in order. Any that don't fit are unscheduled. */
 export function copiesFor(schedule, sources, moment) {

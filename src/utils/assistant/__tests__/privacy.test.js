@@ -31,7 +31,8 @@ test.each([
     ['今天王小明很好', '今天小明很好'],
     ['Ask Isla. Brown paper is out.', 'Ask Isla. Isla paper is out.'],
     ['Born 4 May 2016, May 4th, 2016, 4 de mayo de 2016', 'Born [date], [date], [date]'],
-    ['04/05/2016, 5-4-16 or 2016-05-04', '[date], [date] or [date]'],
+    ['04/05/2016, 5-4-16, 4-May-16 or 2016-05-04', '[date], [date], [date] or [date]'],
+    ['due 16/5/04', 'due 16/5/04'],
     ['4 July 1776, 05/05/2016 and 4/5 of 2016', '4 July 1776, 05/05/2016 and 4/5 of 2016'],
 ])('%s leaves as %s', (typed, sent) => expect(scrub.text(typed)).toBe(sent));
 
@@ -53,8 +54,8 @@ test('a last name that is a classmate’s first name stays, and one that is shar
 test('a course keeps its title when a student shares a word of it', () => {
     const pupils = [{ firstName: 'Tom', lastName: 'French' }];
     expect(
-        createScrubber(pupils, pupils, ['French 5A']).text('French 5A, with Tom French. Ask French.'),
-    ).toBe('French 5A, with Tom. Ask Tom.');
+        createScrubber(pupils, pupils, ['AP French']).text('AP French, with Tom French. Ask French.'),
+    ).toBe('AP French, with Tom. Ask Tom.');
 });
 
 test('a page for one student hides a full name from another course, and keeps its ordinary words', () => {
