@@ -1,5 +1,5 @@
 // Plans are filed by id, so finding a day's lessons means reading them all. A note of which files the coming days
-// need lets Today draw its first frame from those few. The rest load straight after, so a stale note costs nothing.
+// need lets Today draw its first frame from those few. The rest load straight after, which corrects a stale note.
 import { shallowEqual } from 'react-redux';
 import { dateOf, datesBetween, shiftDate } from '../utils/common/dates';
 import { sameValue } from '../utils/common/values';

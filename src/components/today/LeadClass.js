@@ -121,7 +121,7 @@ export default function LeadClass({ entry, when, schedule, students, roll, unsav
 }
 
 const useStyles = themedStyles((colors) => ({
-    absences: { minHeight: TOUCH, marginVertical: -SPACE.md, justifyContent: 'center' },
+    absences: { minHeight: TOUCH, marginVertical: -SPACE.md, paddingVertical: SPACE.md },
     heading: { marginRight: -14 },
     titles: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH },
     lesson: { backgroundColor: colors.page, borderRadius: RADIUS.md, paddingVertical: SPACE.xs },
