@@ -160,6 +160,19 @@ test('"which days did my child miss?" takes two taps', async ({ t }) => {
     expect([text.includes('4 Jan 2027'), text.includes('Ben')]).toEqual([true, false]);
 });
 
+test('a student at risk over the year stays flagged in a good month', async ({ t }) => {
+    await t.startWith(
+        smallSchool({ slots }, ({ roll }) => {
+            roll('2026-12-16', ['absent']);
+            roll('2027-01-04');
+        }),
+    );
+    for (const name of [/Maths 5A.*3 students/, /^Ana Rossi/, /This school year/, 'This month'])
+        await t.tap(name);
+    for (const words of ['Missed 0 of 1', 'At risk', 'Attendance 50.00% is below 80% (missed 1 of 2)'])
+        await t.sees(words);
+});
+
 test('a long list draws the rest as it is scrolled, and a search starts again from the top', async ({
     t,
     page,

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/useNow';
 import { useOpen } from '../../hooks/useOpen';
-import { useRecords, useRolls } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useGradebook } from '../../hooks/useReports';
 import { hasLeft } from '../../utils/attendance/enrolment';
 import { isBelowGoal } from '../../utils/attendance/rate';
-import { tallyStudents } from '../../utils/attendance/rolls';
 import { fullDateLabel, longDateLabel } from '../../utils/common/dateLabels';
 import { dateOf } from '../../utils/common/dates';
 import { newestFirst } from '../../utils/common/lists';
@@ -20,7 +19,7 @@ import Row from '../common/Row';
 
 const AT_RISK = { label: 'At risk', tone: 'absent' };
 
-/** The profile's averages, observations, daily log and notes, with the `alerts` above them and a `flag` for the rate of `counts`. */
+/** The profile's averages, observations, daily log and notes, with the `alerts` above them and a `flag` for the rate. `counts` is { shown, year }. */
 export function useProfileSections(course, student, counts) {
     const { navigate } = useNavigation();
     const open = useOpen();
@@ -31,12 +30,11 @@ export function useProfileSections(course, student, counts) {
     const logs = useRecords('dailyLogs', course.id).filter((log) => keepsDailyLog(course) && isTheirs(log));
 
     // Risk goes by the whole year, as in the reports. It sits beside the rate only if the rate on show explains it.
-    const [year] = tallyStudents(useRolls(course.id), [student]);
-    const rateExplains = isBelowGoal(year.counts) && isBelowGoal(counts);
+    const rateExplains = isBelowGoal(counts.year) && isBelowGoal(counts.shown);
     const average = choosePage(pages, undefined, today)?.averageOf(student.id);
     const risk = rateExplains
         ? gradeRisk(average, scale)
-        : riskReasons({ ...year, average, scale }).join('. ');
+        : riskReasons({ counts: counts.year, average, scale }).join('. ');
     const left = hasLeft(student, today) && { label: `Left ${fullDateLabel(student.leftOn)}` };
     const alerts = [
         risk && !left && { title: risk, ...AT_RISK },

@@ -31,12 +31,17 @@ export default function StudentScreen({ course, student, params, navigation: { n
     const today = useToday();
     const rolls = useRolls(course.id);
     const [range, chooseRange] = useRange(params);
+    const year = useMemo(() => studentHistory(rolls, student), [rolls, student]);
     const history = useMemo(
-        () => studentHistory(rollsWithin(rolls, range), student),
-        [rolls, range, student],
+        () => (range.from || range.to ? studentHistory(rollsWithin(rolls, range), student) : year),
+        [rolls, range, student, year],
     );
     const catchUp = useCatchUpSection(course, student);
-    const { alerts, flag, sections: profile } = useProfileSections(course, student, history.counts);
+    const {
+        alerts,
+        flag,
+        sections: profile,
+    } = useProfileSections(course, student, { shown: history.counts, year: year.counts });
     const ids = { courseId: course.id, studentId: student.id };
 
     const absences = {
