@@ -28,7 +28,16 @@ export const reducers = {
         return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
     },
 
-    status(state = { pulledOnce: false, pulledCount: 0, saveFailed: false, problem: null }, action) {
+    status(
+        state = {
+            pulledOnce: false,
+            pulledCount: 0,
+            firstPullFailed: false,
+            saveFailed: false,
+            problem: null,
+        },
+        action,
+    ) {
         return statusChanged.match(action) ? { ...state, ...action.payload } : state;
     },
 };

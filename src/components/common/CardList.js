@@ -29,7 +29,7 @@ function entriesOf(sections, keyOf) {
     return entries;
 }
 
-/** A screen's scrolling body: `sections` of { title, action, data } drawn as cards. A searched one takes its `query`. */
+/** A screen's scrolling body: `sections` of { title, action, data } drawn as cards. A new `query`, such as a search or a week, starts it from the top. */
 export default function CardList({ sections, renderItem, keyOf = idOf, header, rowsInView = 12, query }) {
     const styles = useStyles();
     const entries = useMemo(() => entriesOf(sections, keyOf), [sections, keyOf]);

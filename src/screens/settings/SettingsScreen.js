@@ -79,9 +79,9 @@ export default function SettingsScreen() {
             </Section>
             <Section padded title="Privacy">
                 <Text tone="soft">
-                    No other account can see your records. The assistant gets first names only, apart from a
-                    photo or recording that you choose to send, and nothing it suggests is saved until you
-                    save it.
+                    No other account can see your records. The assistant knows your students by first name
+                    only. A last name that you type by itself may still reach it, as will one in a photo or
+                    recording. Nothing it suggests is saved until you save it.
                 </Text>
             </Section>
         </Screen>

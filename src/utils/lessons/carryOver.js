@@ -1,9 +1,9 @@
 import { LIMITS } from '../../config/limits';
-import { sumOf } from '../common/lists';
 import { hasTimetable } from '../timetable/meetings';
 import { firstClasses } from './classes';
 import { contentOf } from './copy';
 import { whenKey } from './order';
+import { plannedMinutes } from './planCheck';
 import { plannedSlot, sameSubject } from './subjects';
 
 /** Where unfinished activities would go: { plan } if the next lesson is planned, else its { date, start }. */
@@ -37,7 +37,7 @@ export const withCarried = (next, plan, carried) => ({
 });
 
 export function carriedMessage({ topic, activities, durationMin }) {
-    const over = sumOf(activities, ({ minutes }) => minutes) - durationMin;
+    const over = plannedMinutes(activities) - durationMin;
     return `Marked as taught. The rest opens “${topic}”${over > 0 ? `, which is now ${over} min over` : ''}.`;
 }
 
